@@ -1,0 +1,56 @@
+import { number, object, string, type InferType } from 'yup';
+
+import { UNIT_SYSTEMS, type Units } from '../geo/units';
+import {
+  createChoice,
+  createNumberInRange,
+  createOptionalEmail,
+  createOptionalPhone,
+  createOptionalText,
+} from '../validation/fields';
+
+/** Increasing this makes every user accept the disclaimer again. */
+export const CURRENT_DISCLAIMER_VERSION = 1;
+
+export const REPORT_RADII_NM = [10, 25, 50] as const;
+
+export interface User {
+  id: string;
+  email: string;
+  displayName: string | null;
+  phone: string | null;
+  disclaimerVersion: number;
+  units: Units;
+  radiusNm: number;
+}
+
+export function hasAcceptedDisclaimer(user: User): boolean {
+  return user.disclaimerVersion >= CURRENT_DISCLAIMER_VERSION;
+}
+
+export const codeRequestSchema = object({
+  email: createOptionalEmail().required('Enter your e-mail address'),
+});
+
+export const codeVerificationSchema = codeRequestSchema.shape({
+  code: string()
+    .typeError('Enter the 6-digit code')
+    .transform((value) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+    .max(32, 'Enter the 6-digit code')
+    .required('Enter the 6-digit code'),
+});
+
+/** An absent field stays absent, so that an update changes only the fields that it names. */
+export const userUpdateSchema = object({
+  displayName: createOptionalText('Name', 80).optional().default(undefined),
+  phone: createOptionalPhone('Phone').optional().default(undefined),
+  disclaimerVersion: createNumberInRange('Disclaimer version', 0, 1000)
+    .integer('Disclaimer version must be a whole number')
+    .optional(),
+  units: createChoice('Units', UNIT_SYSTEMS).optional(),
+  radiusNm: number()
+    .typeError('Report radius must be 10, 25 or 50 nm')
+    .oneOf<number>(REPORT_RADII_NM, 'Report radius must be 10, 25 or 50 nm'),
+});
+
+export type UserUpdate = Partial<InferType<typeof userUpdateSchema>>;
