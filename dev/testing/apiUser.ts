@@ -36,3 +36,8 @@ export async function signInApiUser(
   );
   return { user, token, http: createHttpClient(apiUrl, token) };
 }
+
+/** Returns the same user and token, with a client of another server instance. */
+export function switchInstance(apiUser: ApiUser, instance: { url: string }): ApiUser {
+  return { ...apiUser, http: createHttpClient(instance.url, apiUser.token) };
+}
