@@ -13,9 +13,16 @@ function hashCode(authSecret: string, email: string, code: string): string {
   return createHmac('sha256', authSecret).update(`${email}:${code}`).digest('hex');
 }
 
-/** Creates a 6-digit code for `email`, which replaces any earlier code. */
-export async function issueCode(context: ServerContext, email: string): Promise<string> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+export function generateCode(): string {
+  return String(randomInt(1_000_000)).padStart(6, '0');
+}
+
+/** Stores the hash of `code`, which replaces any earlier code for `email`. */
+export async function storeCode(
+  context: ServerContext,
+  email: string,
+  code: string,
+): Promise<void> {
   const values = {
     codeHash: hashCode(context.authSecret, email, code),
     attemptCount: 0,
@@ -25,7 +32,6 @@ export async function issueCode(context: ServerContext, email: string): Promise<
     .insert(signInCodes)
     .values({ email, ...values })
     .onConflictDoUpdate({ target: signInCodes.email, set: values });
-  return code;
 }
 
 /** Returns whether `code` is valid for `email`, and deletes it if so. */

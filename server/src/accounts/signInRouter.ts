@@ -6,33 +6,25 @@ import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
 import { createRateLimit } from '../http/rateLimit';
-import { CODE_LIFETIME_MIN, issueCode, redeemCode } from './signInCodes';
+import type { Mail } from '../mail/mailSender';
+import { CODE_LIFETIME_MIN, generateCode, redeemCode, storeCode } from './signInCodes';
 import { users } from './tables';
 import { issueToken } from './tokens';
 import { serializeUser } from './users';
 
-async function sendCode(context: ServerContext, email: string, code: string): Promise<void> {
-  try {
-    await context.mailSender.sendMail({
-      to: email,
-      subject: 'Your Dueback sign-in code',
-      text:
-        `Your Dueback sign-in code is ${code}\n\n` +
-        `It works once and expires in ${CODE_LIFETIME_MIN} minutes.\n` +
-        'If you did not ask for it, you can ignore this e-mail.\n',
-    });
-  } catch (error) {
-    context.logger.error({ error }, 'SMTP delivery of a sign-in code failed');
-    throw new HttpError(
-      503,
-      'mail_unavailable',
-      'We could not e-mail your code. Check the address and try again.',
-    );
-  }
+function buildCodeMail(email: string, code: string): Mail {
+  return {
+    to: email,
+    subject: 'Your Dueback sign-in code',
+    text:
+      `Your Dueback sign-in code is ${code}\n\n` +
+      `It works once and expires in ${CODE_LIFETIME_MIN} minutes.\n` +
+      'If you did not ask for it, you can ignore this e-mail.\n',
+  };
 }
 
 export function createSignInRouter(context: ServerContext): Router {
-  const { database, clock } = context;
+  const { database, clock, mailSender, logger } = context;
   const emailLimit = createRateLimit(database, {
     name: 'codes_by_email',
     maxCount: 5,
@@ -51,7 +43,20 @@ export function createSignInRouter(context: ServerContext): Router {
     const { email } = parseInput(codeRequestSchema, request.body);
     await clientLimit.countAttempt(request.ip ?? '');
     await emailLimit.countAttempt(email);
-    await sendCode(context, email, await issueCode(context, email));
+    const code = generateCode();
+    try {
+      await mailSender.sendMail(buildCodeMail(email, code));
+    } catch (error) {
+      logger.error({ error }, 'SMTP delivery of a sign-in code failed');
+      await emailLimit.refundAttempt(email);
+      throw new HttpError(
+        503,
+        'mail_unavailable',
+        'We could not e-mail your code. Check the address and try again.',
+      );
+    }
+    // Only a sent code is stored: a refunded attempt must not grant more guesses.
+    await storeCode(context, email, code);
     response.sendStatus(204);
   });
 
