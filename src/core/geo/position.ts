@@ -13,6 +13,14 @@ export function wrapLongitude(lon: number): number {
   return Math.abs(lon) <= 180 ? lon : lon - 360 * Math.round(lon / 360);
 }
 
+export function toCoordinate({ lat, lon }: Position): Coordinate {
+  return [lon, lat];
+}
+
+export function toPosition([lon, lat]: Coordinate): Position {
+  return { lat, lon: wrapLongitude(lon) };
+}
+
 /** Converts `path` to coordinates in which every leg takes the short way around the globe. */
 export function unwrapPath(path: readonly Position[]): Coordinate[] {
   let previousLon = path[0]?.lon ?? 0;

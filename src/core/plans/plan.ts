@@ -94,3 +94,9 @@ export function isMonitored(plan: Pick<Plan, 'status'>): boolean {
 export function getDeadline({ eta, graceMin }: Pick<FiledPlan, 'eta' | 'graceMin'>): number {
   return Date.parse(eta) + graceMin * MINUTE_MS;
 }
+
+/** Returns whether the plan is open and late, even if this copy predates the status change. */
+export function isPastDeadline(plan: Plan, now: number): boolean {
+  if (plan.status === 'overdue') return true;
+  return isMonitored(plan) && wasFiled(plan) && now > getDeadline(plan);
+}
