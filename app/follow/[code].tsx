@@ -1,0 +1,1 @@
+export { FollowLinkScreen as default } from '@features/app/FollowLinkScreen';

@@ -1,0 +1,3 @@
+import type { CreateSampleUser } from './seedDatabase';
+
+export async function seedReports(_createSampleUser: CreateSampleUser): Promise<void> {}

@@ -1,0 +1,24 @@
+import { MINUTE_MS } from '@core/time/time';
+import { useColors } from '@ui/theme';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../common/services';
+import { useNow } from '../common/useNow';
+import { PositionMarker } from './PositionMarker';
+
+export function OwnPositionMarker(): ReactNode {
+  const fix = useStore(useServices().position);
+  const { chart } = useColors();
+  const now = useNow();
+  if (!fix) return null;
+  const isCurrent = now - Date.parse(fix.recordedAt) <= MINUTE_MS;
+  return (
+    <PositionMarker
+      id="own-position"
+      fix={fix}
+      isCurrent={isCurrent}
+      color={isCurrent ? chart.ownPosition : chart.inactive}
+    />
+  );
+}

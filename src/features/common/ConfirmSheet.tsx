@@ -1,0 +1,51 @@
+import { Button } from '@ui/components/Button';
+import { Sheet } from '@ui/components/Sheet';
+import type { Tone } from '@ui/tokens';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native-paper';
+
+import { useAsyncAction } from './useAsyncAction';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  dismissLabel?: string;
+  tone?: Tone;
+  /** The sheet is dismissed when this resolves. A rejection shows a toast and keeps it open. */
+  onConfirm: () => Promise<unknown> | void;
+  onDismiss: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  dismissLabel = 'Cancel',
+  tone = 'danger',
+  onConfirm,
+  onDismiss,
+  children,
+}: ConfirmSheetProps): ReactNode {
+  const [confirmAction, isLoading] = useAsyncAction(async () => {
+    await onConfirm();
+    onDismiss();
+  });
+  return (
+    <Sheet
+      title={title}
+      onDismiss={onDismiss}
+      footer={
+        // The dismiss button is last, so a second stray tap at the bottom of the screen is harmless.
+        <>
+          <Button label={confirmLabel} tone={tone} isLoading={isLoading} onPress={confirmAction} />
+          <Button label={dismissLabel} variant="outlined" tone="neutral" onPress={onDismiss} />
+        </>
+      }
+    >
+      <Text variant="bodyLarge">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

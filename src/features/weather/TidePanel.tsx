@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TidePanel(_props: { isCompact: boolean }): ReactNode {
+  return null;
+}

@@ -1,0 +1,121 @@
+import type { LocalNotification } from '@core/notifications/localNotification';
+import type { DeviceAdapter, NotificationAdapter } from '@data/adapters';
+import { logFailure } from '@data/tasks';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+
+/** Android renders a notification's text as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+async function buildNotification({
+  id,
+  title,
+  body,
+  path,
+}: LocalNotification): Promise<Notification> {
+  const channelId = 'trips';
+  await notifee.createChannel({
+    id: channelId,
+    name: 'Trip alerts and reminders',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    data: { path },
+    android: {
+      channelId,
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
+    },
+    ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
+  };
+}
+
+async function getPermissions(): ReturnType<NotificationAdapter['getPermissions']> {
+  const { authorizationStatus, android } = await notifee.getNotificationSettings();
+  return {
+    areNotificationsAllowed: authorizationStatus >= AuthorizationStatus.AUTHORIZED,
+    areExactAlarmsAllowed: android.alarm !== AndroidNotificationSetting.DISABLED,
+  };
+}
+
+/** Must be called at module scope, where Notifee requires its background handler. */
+export function createNotificationAdapter(): NotificationAdapter {
+  let onTap: ((path: string) => void) | null = null;
+  let undeliveredTap: Notification | undefined;
+
+  function deliverTap(notification?: Notification): void {
+    const path = notification?.data?.path;
+    undeliveredTap = onTap ? undefined : notification;
+    if (typeof path === 'string') onTap?.(path);
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) deliverTap(detail.notification);
+  }
+
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(handleEvent);
+
+  return {
+    getPermissions,
+    async requestPermission() {
+      await notifee.requestPermission();
+    },
+    async showNotification(notification) {
+      await notifee.displayNotification(await buildNotification(notification));
+    },
+    dismissNotification: (id) => notifee.cancelDisplayedNotification(id),
+    removeAllNotifications: () => notifee.cancelAllNotifications(),
+    async scheduleReminder(reminder) {
+      const { areExactAlarmsAllowed } = await getPermissions();
+      // Without the permission, Notifee drops an exact alarm. Its default, WorkManager, can be late.
+      const exactAlarm = { alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE } };
+      await notifee.createTriggerNotification(await buildNotification(reminder), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: reminder.time,
+        ...(areExactAlarmsAllowed && exactAlarm),
+      });
+    },
+    async listScheduledReminders() {
+      return (await notifee.getTriggerNotifications()).flatMap(({ notification, trigger }) =>
+        notification.id && trigger.type === TriggerType.TIMESTAMP
+          ? { id: notification.id, time: trigger.timestamp }
+          : [],
+      );
+    },
+    cancelReminder: (id) => notifee.cancelTriggerNotification(id),
+    subscribeToTaps(listener) {
+      onTap = listener;
+      deliverTap(undeliveredTap);
+      notifee
+        .getInitialNotification()
+        .then((initial) => deliverTap(initial?.notification), logFailure);
+      return () => (onTap = null);
+    },
+  };
+}
+
+/** The system settings that Notifee reads and opens. */
+export const systemSettings: Pick<DeviceAdapter, 'isBatteryOptimized' | 'openSettings'> = {
+  isBatteryOptimized: () => notifee.isBatteryOptimizationEnabled(),
+  openSettings(page) {
+    if (page === 'alarms') return notifee.openAlarmPermissionSettings();
+    return page === 'battery' ? notifee.openBatteryOptimizationSettings() : Linking.openSettings();
+  },
+};
