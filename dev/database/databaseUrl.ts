@@ -7,6 +7,10 @@ export function getDevelopmentDatabaseUrl(): string {
   return process.env.DATABASE_URL ?? `postgres://${username}@127.0.0.1:5432/dueback`;
 }
 
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;

@@ -6,7 +6,7 @@ import { migrateDatabase } from '@server/database/migrateDatabase';
 import { getRootCause } from '@server/logging';
 import { escapeIdentifier, type QueryResultRow } from 'pg';
 
-import { getDevelopmentDatabaseUrl, replaceDatabaseName } from './databaseUrl';
+import { getDatabaseName, getDevelopmentDatabaseUrl, replaceDatabaseName } from './databaseUrl';
 
 export const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../server/migrations');
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
@@ -31,7 +31,7 @@ export async function runQuery(
 }
 
 function quoteDatabaseName(databaseUrl: string): string {
-  return escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
 async function createDatabase(databaseUrl: string): Promise<void> {

@@ -14,6 +14,13 @@ export interface FollowedTrip {
   planPath: string;
 }
 
+/** Creates the users one at a time, which holds one database connection. */
+export async function createUsers(server: TestServer, userCount: number): Promise<ApiUser[]> {
+  const users: ApiUser[] = [];
+  while (users.length < userCount) users.push(await server.createUser());
+  return users;
+}
+
 /** Creates a skipper, a plan that is due in 4 hours with 1 hour of grace, and its follower. */
 export async function createFollowedTrip(
   server: TestServer,

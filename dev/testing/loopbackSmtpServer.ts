@@ -24,6 +24,8 @@ export interface LoopbackSmtpServer {
   mails: ReceivedMail[];
   /** Assign a hook to change the reply to `RCPT TO` or to `DATA`. */
   hooks: { onRecipient?: ReplyHook<string>; onMail?: ReplyHook<ReceivedMail> };
+  /** During an outage, every new connection is reset. The port stays reserved. */
+  setOutage(isDown: boolean): void;
   listMailsTo(email: string): ReceivedMail[];
   /** Returns the last sign-in code sent to `email`. */
   getSignInCode(email: string): string;
@@ -38,6 +40,7 @@ export function createSmtpError(responseCode: number): Error {
 export async function startLoopbackSmtpServer(port = 0): Promise<LoopbackSmtpServer> {
   const mails: ReceivedMail[] = [];
   const hooks: LoopbackSmtpServer['hooks'] = {};
+  let hasOutage = false;
 
   async function acceptRecipient(address: string): Promise<void> {
     await hooks.onRecipient?.(address);
@@ -66,12 +69,14 @@ export async function startLoopbackSmtpServer(port = 0): Promise<LoopbackSmtpSer
   // A client that is killed resets its connection, which the server emits as an error.
   smtpServer.on('error', () => {});
   const netServer = smtpServer.listen(port, '127.0.0.1');
+  netServer.on('connection', (socket) => hasOutage && socket.resetAndDestroy());
   await once(netServer, 'listening');
 
   return {
     url: `smtp://127.0.0.1:${(netServer.address() as AddressInfo).port}`,
     mails,
     hooks,
+    setOutage: (isDown) => void (hasOutage = isDown),
     listMailsTo: (email) => mails.filter(({ to }) => to === email),
     getSignInCode: (email) => getLastSignInCode(mails, email),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),

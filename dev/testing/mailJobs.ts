@@ -1,3 +1,5 @@
+import PgBoss from 'pg-boss';
+
 import type { TemporaryDatabase } from '../database/manageDatabase';
 import { waitUntil } from './waitUntil';
 
@@ -23,4 +25,18 @@ export function skipRetryDelay(database: TemporaryDatabase, email: string): Prom
     );
     if (jobs.length === 0) throw new Error(`No mail job for ${email} is waiting for a retry`);
   });
+}
+
+/** Makes every claim one minute older, and runs the maintenance that a server runs every 30 s. */
+export async function expireClaimedJobs(database: TemporaryDatabase): Promise<void> {
+  await database.runQuery(`update pgboss.job set started_on = started_on - interval '1 minute'`);
+  const boss = new PgBoss({
+    connectionString: database.url,
+    migrate: false,
+    supervise: false,
+    schedule: false,
+  });
+  await boss.start();
+  await boss.maintain();
+  await boss.stop({ graceful: false });
 }
