@@ -40,6 +40,8 @@ export const codeVerificationSchema = codeRequestSchema.shape({
     .required('Enter the 6-digit code'),
 });
 
+const RADIUS_MESSAGE = 'Report radius must be 10, 25 or 50 nm';
+
 /** An absent field stays absent, so that an update changes only the fields that it names. */
 export const userUpdateSchema = object({
   displayName: createOptionalText('Name', 80).optional().default(undefined),
@@ -49,8 +51,9 @@ export const userUpdateSchema = object({
     .optional(),
   units: createChoice('Units', UNIT_SYSTEMS).optional(),
   radiusNm: number()
-    .typeError('Report radius must be 10, 25 or 50 nm')
-    .oneOf<number>(REPORT_RADII_NM, 'Report radius must be 10, 25 or 50 nm'),
+    .typeError(RADIUS_MESSAGE)
+    .nonNullable(RADIUS_MESSAGE)
+    .oneOf<number>(REPORT_RADII_NM, RADIUS_MESSAGE),
 });
 
 export type UserUpdate = Partial<InferType<typeof userUpdateSchema>>;

@@ -27,9 +27,15 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-const crewIdsField = array(createOptionalId('Crew member').required('Crew member is not valid'))
+const crewIdField = createOptionalId('Crew member').required('Crew member is not valid');
+
+function removeDuplicateIds(ids: unknown[]): unknown[] {
+  return [...new Set(ids.map((id) => crewIdField.cast(id, { assert: false })))];
+}
+
+const crewIdsField = array(crewIdField)
   .typeError('Crew must be a list')
-  .transform((value) => (Array.isArray(value) ? [...new Set(value)] : (value ?? [])))
+  .transform((value) => (Array.isArray(value) ? removeDuplicateIds(value) : (value ?? [])))
   .max(MAX_CREW_COUNT, `A plan can have at most ${MAX_CREW_COUNT} crew members`)
   .default([]);
 
