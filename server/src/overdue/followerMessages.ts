@@ -19,6 +19,8 @@ export interface FollowerMessage {
   details: string[];
 }
 
+const CALL_TO_ACTION =
+  'Please check on them now, with the steps below. Dueback has not contacted any rescuers.';
 const FOOTER = 'You get this e-mail because you follow this float plan in Dueback.';
 
 export function renderMailText({ summary, details }: FollowerMessage): string {
@@ -30,7 +32,7 @@ function getSentenceSubject(plan: FiledPlan): string {
 }
 
 function formatContact({ name, phone }: Contact): string {
-  return `Phone for ${name}: ${phone}`;
+  return `${phone} (${name})`;
 }
 
 function buildRescueDetails(plan: FiledPlan, now: number): string[] {
@@ -40,6 +42,8 @@ function buildRescueDetails(plan: FiledPlan, now: number): string[] {
   );
   return [
     `${DANGER_ADVICE}\n${formatContact(getRescueContact(plan))}`,
+    // SMTP can delay an e-mail, and its reader can open it hours later.
+    `This e-mail shows what was known on ${formatZonedTime(now, plan.timeZone)}.`,
     describeLastPosition(plan, now),
     [`People aboard: ${people.length}`, ...people].join('\n'),
     'WHAT TO DO',
@@ -54,17 +58,20 @@ export function buildOverdueMessage(plan: FiledPlan, now: number): FollowerMessa
   const delay = formatDuration(now - Date.parse(plan.eta));
   return {
     title: `${plan.boat.name} is overdue`,
-    summary: `${getSentenceSubject(plan)}, aboard ${plan.boat.name}, was due back on ${eta}, is ${delay} late, and has not ended the trip.`,
-    details: buildRescueDetails(plan, now),
+    summary: `${getSentenceSubject(plan)}, on the boat ${plan.boat.name}, is ${delay} late. They were due back on ${eta}, and have not ended the trip.`,
+    details: [
+      `They may only be delayed or out of signal. ${CALL_TO_ACTION}`,
+      ...buildRescueDetails(plan, now),
+    ],
   };
 }
 
 export function buildNotStartedMessage(plan: FiledPlan, now: number): FollowerMessage {
   const eta = formatZonedTime(plan.eta, plan.timeZone);
   return {
-    title: `Check on ${plan.boat.name}: the trip was never started`,
-    summary: `${getSentenceSubject(plan)} planned to be back on ${eta}, and never tapped Start trip. They may have stayed ashore, or left without signal and be overdue.`,
-    details: buildRescueDetails(plan, now),
+    title: `Check on ${plan.boat.name}: no word that it left or is back`,
+    summary: `${getSentenceSubject(plan)} planned to be back with the boat ${plan.boat.name} on ${eta}, but the trip was never started in Dueback. They may have stayed ashore, or they may be out on the water and late.`,
+    details: [CALL_TO_ACTION, ...buildRescueDetails(plan, now)],
   };
 }
 
@@ -97,7 +104,7 @@ export function buildAllClearMessage(plan: FiledPlan): FollowerMessage {
     title: `All clear: ${title}`,
     summary,
     details: [
-      `The earlier alert no longer applies. If you called ${name}, call them again on ${phone} and tell them.`,
+      `The earlier alert no longer applies. If you called ${name}, call them again on ${phone} with this news.`,
     ],
   };
 }
@@ -111,13 +118,14 @@ export function buildTripUpdateMessage(previous: Plan, plan: FiledPlan): Followe
 }
 
 export function buildAccountDeletedMessage(plan: FiledPlan, now: number): FollowerMessage {
-  const deadline = formatZonedTime(getDeadline(plan), plan.timeZone);
+  const deadline = getDeadline(plan);
+  const advice =
+    now > deadline
+      ? `They were due back on ${formatZonedTime(plan.eta, plan.timeZone)}. ${CALL_TO_ACTION}`
+      : `Contact ${getSkipperName(plan)} directly. Keep this e-mail, and follow its steps if you have not heard from them by ${formatZonedTime(deadline, plan.timeZone)}.`;
   return {
     title: `The float plan for ${plan.boat.name} is no longer monitored`,
     summary: `${getSentenceSubject(plan)} deleted their Dueback account while this plan was open. You will get no more positions or alerts. This does not mean that the boat is back.`,
-    details: [
-      `Contact ${getSkipperName(plan)} directly. Keep the rest of this e-mail, and use it only if you have not heard from them by ${deadline}.`,
-      ...buildRescueDetails(plan, now),
-    ],
+    details: [advice, ...buildRescueDetails(plan, now)],
   };
 }

@@ -45,18 +45,22 @@ export async function savePlanChange(
   const plan = { ...record.plan, ...update };
   if (!wasFiled(plan)) return updatePlanRow(context, transaction, record.plan.id, update);
 
-  const isLate = isMonitored(plan) && context.clock.getTime() > getDeadline(plan);
+  // The status counts too, because the instance that set it can have a clock ahead of this one.
+  const isLate =
+    plan.status === 'overdue' || (isMonitored(plan) && context.clock.getTime() > getDeadline(plan));
   await updatePlanRow(context, transaction, plan.id, {
     ...update,
     ...scheduleAlert(record.plan, plan),
     hasOpenAlert: record.hasOpenAlert && isLate,
   });
 
-  if (!record.hasOpenAlert) {
+  // Both messages reassure the reader, so a plan that is still late sends neither.
+  if (isLate) return;
+  if (record.hasOpenAlert) {
+    await pushToFollowers(context, transaction, record, 'resolved', buildAllClearMessage(plan));
+  } else {
     const message = buildTripUpdateMessage(record.plan, plan);
     if (message) await mailFollowers(context, transaction, record, message);
-  } else if (!isLate) {
-    await pushToFollowers(context, transaction, record, 'resolved', buildAllClearMessage(plan));
   }
 }
 
