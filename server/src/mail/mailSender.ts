@@ -14,14 +14,24 @@ export interface MailSender {
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
+const AUTHENTICATION_REQUIRED_REPLY = 530;
 
 /**
- * Returns whether SMTP permanently rejected the recipient or the message. A 5xx reply to another
- * command, such as AUTH, is a configuration fault that a later retry can outlast.
+ * Returns whether SMTP permanently rejected the recipient or the message. Other 5xx replies, such
+ * as those about credentials, are configuration faults that a later retry can outlast.
  */
 export function isPermanentRejection(error: unknown): boolean {
   const { responseCode = 0, command }: { responseCode?: number; command?: string } = Object(error);
+  if (responseCode === AUTHENTICATION_REQUIRED_REPLY) return false;
   return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+}
+
+/** nodemailer passes `=?` through, and mail clients would decode it as an RFC 2047 encoded word. */
+function escapeSubject(subject: string): string {
+  if (!subject.includes('=?')) return subject;
+  // 11 characters keep each encoded word within the limit of 75 bytes.
+  const chunks = subject.replace(/\s+/g, ' ').match(/.{1,11}/gu) ?? [];
+  return chunks.map((chunk) => `=?UTF-8?B?${Buffer.from(chunk).toString('base64')}?=`).join(' ');
 }
 
 export function createSmtpMailSender(smtpUrl: string, from: string): MailSender {
@@ -33,7 +43,13 @@ export function createSmtpMailSender(smtpUrl: string, from: string): MailSender 
   });
   return {
     async sendMail({ to, subject, text, messageId }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text, messageId });
+      await transport.sendMail({
+        from,
+        to: { name: '', address: to },
+        subject: escapeSubject(subject),
+        text,
+        messageId,
+      });
     },
   };
 }
