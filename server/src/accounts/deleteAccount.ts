@@ -1,13 +1,13 @@
 import { wasFiled } from '@core/plans/plan';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database/connection';
 import { buildAccountDeletedMessage } from '../overdue/followerMessages';
 import { mailFollowers } from '../overdue/notifyFollowers';
 import { updatePlanRow } from '../plans/planChanges';
-import { findPlanRecords, isFollowedBy, isMonitoredPlan } from '../plans/planRecords';
-import { floatPlans } from '../plans/tables';
+import { findPlanRecords, isMonitoredPlan } from '../plans/planRecords';
+import { floatPlans, followers } from '../plans/tables';
 import { deleteReportsAndVotes } from '../reports/deleteReportsAndVotes';
 import { users } from './tables';
 import { lockUser } from './users';
@@ -16,11 +16,16 @@ import { lockUser } from './users';
 export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
     const isOwned = eq(floatPlans.ownerId, userId);
+    const affectedPlanIds = transaction
+      .select({ id: followers.planId })
+      .from(followers)
+      .where(eq(followers.userId, userId))
+      .unionAll(transaction.select({ id: floatPlans.id }).from(floatPlans).where(isOwned));
     // Every transaction locks plans before users, which prevents deadlocks.
     const affectedPlans = await transaction
       .select({ id: floatPlans.id })
       .from(floatPlans)
-      .where(and(isMonitoredPlan, or(isOwned, isFollowedBy(userId))))
+      .where(inArray(floatPlans.id, affectedPlanIds))
       .orderBy(floatPlans.id)
       .for('update');
 

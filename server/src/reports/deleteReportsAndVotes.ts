@@ -3,7 +3,7 @@ import { eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
-import { publicReportColumns, reports, reportVotes } from './tables';
+import { reports, reportVotes } from './tables';
 import { recountVotes } from './votes';
 
 /** Deletes the reports that match `condition`, and removes their pins from subscribers' charts. */
@@ -29,17 +29,22 @@ export async function deleteReportsAndVotes(
   userId: string,
 ): Promise<void> {
   const isOwnVote = eq(reportVotes.userId, userId);
-  const votedReportIds = transaction
+  const isOwnReport = eq(reports.authorId, userId);
+  const affectedReportIds = transaction
     .select({ id: reportVotes.reportId })
     .from(reportVotes)
-    .where(isOwnVote);
-  const votedReports = await transaction
-    .select(publicReportColumns)
+    .where(isOwnVote)
+    .unionAll(transaction.select({ id: reports.id }).from(reports).where(isOwnReport));
+  // One ordered lock prevents a deadlock between users who voted on each other's reports.
+  const affectedReports = await transaction
+    .select()
     .from(reports)
-    .where(inArray(reports.id, votedReportIds))
+    .where(inArray(reports.id, affectedReportIds))
     .orderBy(reports.id)
     .for('update');
   await transaction.delete(reportVotes).where(isOwnVote);
-  for (const report of votedReports) await recountVotes(context, transaction, report);
-  await deleteReports(context, transaction, eq(reports.authorId, userId));
+  for (const report of affectedReports.filter(({ authorId }) => authorId !== userId)) {
+    await recountVotes(context, transaction, report);
+  }
+  await deleteReports(context, transaction, isOwnReport);
 }
