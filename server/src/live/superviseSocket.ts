@@ -21,8 +21,7 @@ export function superviseSocket(socket: WebSocket): void {
     if (messageCount > MAX_MESSAGES_PER_HEARTBEAT) socket.terminate();
   }
 
-  socket.on('message', countMessage);
-  socket.on('ping', countMessage);
+  for (const eventName of ['message', 'ping', 'pong']) socket.on(eventName, countMessage);
   socket.on('pong', () => (hasAnsweredPing = true));
   socket.on('error', () => socket.terminate());
   socket.on('close', () => clearInterval(heartbeatTimer));
