@@ -16,6 +16,8 @@ import { startMailWorker } from './mail/mailWorker';
 import { checkDeadlines } from './overdue/checkDeadlines';
 
 const DEADLINE_CHECK_INTERVAL_MS = 3 * SECOND_MS;
+const DATABASE_STALL_TIMEOUT_MS = 30 * SECOND_MS;
+const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface Server {
   port: number;
@@ -27,14 +29,17 @@ export interface Server {
 
 async function drainHttpServer(httpServer: HttpServer): Promise<void> {
   // `close` leaves a keep-alive connection open if it was serving a request at that moment.
-  const timer = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+  // A phone that loses signal never finishes its request, and `close` disables Node's own timeouts.
+  const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
-  clearInterval(timer);
+  clearInterval(idleTimer);
+  clearTimeout(drainTimer);
 }
 
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { logger } = options;
-  const database = await connectDatabase(options.databaseUrl);
+  const database = await connectDatabase(options.databaseUrl, DATABASE_STALL_TIMEOUT_MS);
   const mailQueue = await startMailQueue(database, logger);
   const eventBus = await startEventBus(options.databaseUrl, database, logger);
   const infrastructure = { ...options, database, eventBus, mailQueue };

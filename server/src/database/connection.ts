@@ -12,15 +12,22 @@ export const CONNECTION_TIMEOUT_MS = 5000;
 
 /** SQLSTATE classes for connection, authorization, catalog, rollback, resource and shutdown errors. */
 const UNAVAILABLE_SQLSTATE = /^(08|28|3D|40|53|55|57)...$/;
-const NETWORK_ERROR_CODE = /^E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)/;
+const NETWORK_ERROR_CODE = /^E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|NOENT|AI_AGAIN)/;
 /** pg gives these errors no code. */
-const LOST_CONNECTION_MESSAGE = /Connection terminated|not queryable|timeout exceeded/;
+const LOST_CONNECTION_MESSAGE =
+  /Connection terminated|not queryable|timeout exceeded|Query read timeout/;
 
-/** Opens a pool, and throws an error that names the cause when PostgreSQL does not answer. */
-export async function connectDatabase(databaseUrl: string): Promise<Database> {
+/**
+ * Opens a pool, and throws an error that names the cause when PostgreSQL does not answer.
+ * `stallTimeoutMs` limits the wait for a query on a half-open connection, and the time for which
+ * the transaction of an unreachable instance keeps its locks. 0 means no limit.
+ */
+export async function connectDatabase(databaseUrl: string, stallTimeoutMs = 0): Promise<Database> {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: stallTimeoutMs,
+    idle_in_transaction_session_timeout: stallTimeoutMs,
     keepAlive: true,
   });
   // An `error` event without a listener ends the process. The affected query rejects separately,
@@ -45,11 +52,16 @@ export async function runTransaction<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect();
+  let shouldDiscardClient = false;
   try {
     const transaction = drizzle(client, { casing: 'snake_case' });
     return await transaction.transaction(() => operation(transaction));
+  } catch (error) {
+    // After a timeout, the rollback may not have run.
+    shouldDiscardClient = isDatabaseUnavailable(error);
+    throw error;
   } finally {
-    client.release();
+    client.release(shouldDiscardClient);
   }
 }
 
