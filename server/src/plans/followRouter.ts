@@ -8,7 +8,7 @@ import type { ServerContext } from '../context';
 import { runTransaction } from '../database/connection';
 import { HttpError } from '../http/HttpError';
 import { createRateLimit } from '../http/rateLimit';
-import { parsePlanId } from './planAccess';
+import { listReaderIds, parsePlanId } from './planAccess';
 import { updatePlanRow } from './planChanges';
 import { findPlanRecords, isFollowedBy, isMonitoredPlan, lockPlanRecord } from './planRecords';
 import { readFullPlan, serializePlan } from './serializePlan';
@@ -44,7 +44,8 @@ async function addFollower(context: ServerContext, plan: FiledPlan, userId: stri
         target: [followers.planId, followers.userId],
         set: { hasJoinedByCode: true },
       });
-    await updatePlanRow(context, transaction, plan.id, {});
+    const isNewFollower = !listReaderIds(record).includes(userId);
+    if (isNewFollower) await updatePlanRow(context, transaction, plan.id, {});
   });
 }
 
