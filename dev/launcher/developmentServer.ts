@@ -5,6 +5,8 @@ import { createPushGateway } from '@server/notifications/pushGateway';
 import cors from 'cors';
 
 import { createFakeMailSender, findSignInCode } from '../fakes/fakeMailSender';
+import { createSimulatedAlertProvider } from '../fakes/simulatedAlertProvider';
+import { simulatedTideProvider } from '../fakes/simulatedTideProvider';
 
 function printMail(mail: Mail): void {
   const code = findSignInCode(mail);
@@ -13,8 +15,9 @@ function printMail(mail: Mail): void {
   );
 }
 
-/** Starts the real server with a mail sender that prints, and with CORS for the browser preview. */
+/** Starts the real server with printed mail, simulated providers, and CORS for the browser preview. */
 export function startDevelopmentServer(port: number, databaseUrl: string): Promise<Server> {
+  const clock = { getTime: Date.now };
   return createServer({
     port,
     databaseUrl,
@@ -22,7 +25,9 @@ export function startDevelopmentServer(port: number, databaseUrl: string): Promi
     trustProxyHops: 0,
     mailSender: createFakeMailSender(printMail),
     createPushGateway,
-    clock: { getTime: Date.now },
+    tideProvider: simulatedTideProvider,
+    alertProvider: createSimulatedAlertProvider(clock),
+    clock,
     logger: createLogger('warn'),
     middleware: [cors({ exposedHeaders: ['Date'] })],
   });

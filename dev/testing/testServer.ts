@@ -9,6 +9,8 @@ import { createPushGateway } from '@server/notifications/pushGateway';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../database/manageDatabase';
 import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
 import { createFakeMailSender, type FakeMailSender } from '../fakes/fakeMailSender';
+import { createSimulatedAlertProvider } from '../fakes/simulatedAlertProvider';
+import { simulatedTideProvider } from '../fakes/simulatedTideProvider';
 import type { ApiUser } from './apiUser';
 import { insertApiUser, type UserProfile } from './insertApiUser';
 
@@ -30,6 +32,7 @@ export interface TestServer extends ServerInstance {
 export async function startServerInstance(
   options: Partial<ServerOptions> & Pick<ServerOptions, 'databaseUrl'>,
 ): Promise<ServerInstance> {
+  const clock = options.clock ?? createFakeClock();
   const server = await createServer({
     port: 0,
     host: '127.0.0.1',
@@ -37,7 +40,9 @@ export async function startServerInstance(
     trustProxyHops: 0,
     mailSender: createFakeMailSender(),
     createPushGateway,
-    clock: createFakeClock(),
+    tideProvider: simulatedTideProvider,
+    alertProvider: createSimulatedAlertProvider(clock),
+    clock,
     logger: createLogger(process.env.TEST_LOG_LEVEL ?? 'silent'),
     ...options,
   });

@@ -14,6 +14,7 @@ import { createNotFoundError } from './http/HttpError';
 import { createNotificationRouter } from './notifications/notificationRouter';
 import { createFollowRouter } from './plans/followRouter';
 import { createPlanRouter } from './plans/planRouter';
+import { createProviderRouter } from './providers/providerRouter';
 import { createReportRouter } from './reports/reportRouter';
 import { createRouteRouter } from './routes/routeRouter';
 
@@ -48,6 +49,7 @@ export function createApp(context: ServerContext): Express {
   app.use('/crew', createCrewRouter(context));
   app.use('/routes', createRouteRouter(context));
   app.use('/notifications', createNotificationRouter(context));
+  app.use(createProviderRouter(context));
   app.use(createAccountRouter(context));
 
   app.use(() => {
