@@ -27,6 +27,8 @@ module.exports = [
   ...expoConfig,
   prettierConfig,
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // This directory has its own package.json, whose dependencies the root does not install.
+  { files: ['scripts/chart/**'], rules: { 'import/no-unresolved': 'off' } },
   restrictImports(['src/core/**'], ['core'], PLATFORM_PACKAGES),
   restrictImports(['src/data/**'], ['data', 'core'], PLATFORM_PACKAGES),
   restrictImports(['src/state/**'], ['state', 'data', 'core'], PLATFORM_PACKAGES),
