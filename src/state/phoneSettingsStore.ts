@@ -36,24 +36,11 @@ export function createPhoneSettingsStore({
     );
   });
 
-  async function requestForegroundLocation(): Promise<void> {
-    await location.requestForegroundPermission();
-    await refreshSettings();
-  }
-
   return {
     ...store,
     refreshSettings,
-    requestForegroundLocation,
-    async requestBackgroundLocation() {
-      // Android 11 and later ignore a background request that precedes the foreground grant.
-      if (!hasLocationPermission(store.getState())) await requestForegroundLocation();
-      if (hasLocationPermission(store.getState())) await location.requestBackgroundPermission();
-      await refreshSettings();
-    },
-    async requestNotifications() {
-      await notifications.requestPermission();
-      await refreshSettings();
-    },
+    requestForegroundLocation: () => location.requestForegroundPermission().then(refreshSettings),
+    requestBackgroundLocation: () => location.requestBackgroundPermission().then(refreshSettings),
+    requestNotifications: () => notifications.requestPermission().then(refreshSettings),
   };
 }

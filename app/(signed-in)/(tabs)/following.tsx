@@ -1,1 +1,1 @@
-export { DisclaimerScreen as default } from '@features/disclaimer/DisclaimerScreen';
+export { FollowScreen as default } from '@features/follow/FollowScreen';

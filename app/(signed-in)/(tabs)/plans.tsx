@@ -1,1 +1,1 @@
-export { DisclaimerScreen as default } from '@features/disclaimer/DisclaimerScreen';
+export { PlansScreen as default } from '@features/plans/PlansScreen';

@@ -1,1 +1,1 @@
-export { DisclaimerScreen as default } from '@features/disclaimer/DisclaimerScreen';
+export { SettingsScreen as default } from '@features/settings/SettingsScreen';

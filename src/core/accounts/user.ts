@@ -42,10 +42,13 @@ export const codeVerificationSchema = codeRequestSchema.shape({
 
 const RADIUS_MESSAGE = 'Report radius must be 10, 25 or 50 nm';
 
+const displayNameField = createOptionalText('Name', 80);
+const phoneField = createOptionalPhone('Phone');
+
 /** An absent field stays absent, so that an update changes only the fields that it names. */
 export const userUpdateSchema = object({
-  displayName: createOptionalText('Name', 80).optional().default(undefined),
-  phone: createOptionalPhone('Phone').optional().default(undefined),
+  displayName: displayNameField.optional().default(undefined),
+  phone: phoneField.optional().default(undefined),
   disclaimerVersion: createNumberInRange('Disclaimer version', 0, 1000)
     .integer('Disclaimer version must be a whole number')
     .optional(),
@@ -57,3 +60,9 @@ export const userUpdateSchema = object({
 });
 
 export type UserUpdate = Partial<InferType<typeof userUpdateSchema>>;
+
+/** File requires both of these of a skipper, and Follow requires the name of a follower. */
+export const contactDetailsSchema = object({
+  displayName: displayNameField.required('Enter your name'),
+  phone: phoneField.required('Enter your phone number'),
+});

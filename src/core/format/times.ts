@@ -12,10 +12,13 @@ export function formatClockTime(time: Time): string {
   return format(time, 'h:mm a');
 }
 
+export function formatDay(time: Time, now: number): string {
+  return RELATIVE_DAY_NAMES[differenceInCalendarDays(time, now)] ?? format(time, 'EEE, MMM d');
+}
+
 /** Formats in the device's time zone, for example `Today, 6:30 PM` or `Sat, Jan 9, 6:30 PM`. */
 export function formatDayAndTime(time: Time, now: number): string {
-  const day = RELATIVE_DAY_NAMES[differenceInCalendarDays(time, now)] ?? format(time, 'EEE, MMM d');
-  return `${day}, ${formatClockTime(time)}`;
+  return `${formatDay(time, now)}, ${formatClockTime(time)}`;
 }
 
 /** Formats for use after "at": `6:30 PM` on the day of `now`, otherwise `6:30 PM on Sat, Jan 9`. */

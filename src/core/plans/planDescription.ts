@@ -1,7 +1,7 @@
 import type { Boat } from '../boats/boat';
 import { formatLength } from '../format/quantities';
 import type { Units } from '../geo/units';
-import type { Plan } from './plan';
+import type { Plan, PlanFollower } from './plan';
 
 export interface PersonAboard {
   name: string;
@@ -43,4 +43,15 @@ export function listPeopleAboard({
 
 export function describePerson({ name, phone, isSkipper }: PersonAboard): string {
   return `${name}${isSkipper ? ' (skipper)' : ''}, ${phone ?? 'no phone given'}`;
+}
+
+export function getFollowerName({ displayName }: PlanFollower): string {
+  return displayName ?? 'Someone without a name';
+}
+
+/** Returns, for example, `Ben Lindqvist, Tom Reyes (crew)`. */
+export function formatFollowerNames({ followers = [] }: Pick<Plan, 'followers'>): string {
+  return followers
+    .map((follower) => getFollowerName(follower) + (follower.isCrew ? ' (crew)' : ''))
+    .join(', ');
 }

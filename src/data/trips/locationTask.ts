@@ -5,8 +5,8 @@ import type { Adapters } from '../adapters';
 import type { ReadonlyStore } from '../subscriptions';
 import { coalesceRuns } from '../tasks';
 
-/** `unavailable`: it lacks permission or failed to start. `silent`: it started, but delivers nothing. */
-export type LocationTaskStatus = 'stopped' | 'running' | 'unavailable' | 'silent';
+/** `failed`: it did not start. `silent`: it started, but delivers nothing. */
+export type LocationTaskStatus = 'stopped' | 'running' | 'no_permission' | 'failed' | 'silent';
 
 export interface LocationTask {
   status: ReadonlyStore<LocationTaskStatus>;
@@ -39,10 +39,9 @@ export function createLocationTask(
 
   const syncTask = coalesceRuns(async () => {
     if (!isNeeded()) return stopTask('stopped');
-    if ((await location.getPermission()).scope !== 'always') return stopTask('unavailable');
+    if ((await location.getPermission()).scope !== 'always') return stopTask('no_permission');
     // Restarting a task that delivers makes failures more frequent, so a registered one is left.
-    if (!(await location.isTaskRegistered()) && !(await startTask()))
-      return stopTask('unavailable');
+    if (!(await location.isTaskRegistered()) && !(await startTask())) return stopTask('failed');
 
     lastActivityAt ??= phoneClock.getTime();
     const isSilent = phoneClock.getTime() - lastActivityAt > MAX_LIVE_AGE_MS;

@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { useServices } from '../common/services';
 
-interface LocateButtonProps {
+export interface LocateButtonProps {
   isFollowing: boolean;
   onFollow: () => void;
 }

@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 
 import { useAsyncAction } from './useAsyncAction';
 
-interface ConfirmSheetProps {
+export interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;

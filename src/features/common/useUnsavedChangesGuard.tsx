@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -20,7 +19,6 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) return navigation.dispatch(data.action);
-    Keyboard.dismiss();
     setBlockedAction(data.action);
   });
 

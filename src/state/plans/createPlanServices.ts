@@ -5,7 +5,7 @@ import type { PlanInput } from '@core/plans/planSchema';
 import { createCollection, type Identified } from '@data/cache/collection';
 import { createSavedRecords, type SavedRecords } from '@data/cache/savedRecords';
 import { syncPlanCollection } from '@data/plans/planCollection';
-import type { Unsubscribe } from '@data/subscriptions';
+import { combineSubscriptions, type Unsubscribe } from '@data/subscriptions';
 import { logFailure } from '@data/tasks';
 
 import type { UserContext } from '../contexts';
@@ -69,7 +69,12 @@ export function createPlanServices({
     start() {
       void boats.refreshData();
       void crew.refreshData();
-      return syncPlanCollection(ownPlans, live);
+      return combineSubscriptions(
+        syncPlanCollection(ownPlans, live),
+        // A draft shows the saved records as they are now.
+        boats.subscribe(ownPlans.refreshData),
+        crew.subscribe(ownPlans.refreshData),
+      );
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Reminder } from '@core/notifications/localNotification';
 import { isMonitored, wasFiled } from '@core/plans/plan';
 import type { TripAction } from '@core/plans/planActions';
 import { SECOND_MS } from '@core/time/time';
+import type { ReadinessProblem } from '@core/trips/readiness';
 import {
   buildRecordingStoppedReminder,
   listDeadlineReminders,
@@ -18,16 +19,21 @@ import {
 } from '@data/subscriptions';
 import { createLocationTask, type LocationTaskStatus } from '@data/trips/locationTask';
 import { createTripRecorder, type TripRecorder } from '@data/trips/tripRecorder';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { UserContext } from '../contexts';
+import { resolveReadinessProblem } from './resolveReadinessProblem';
 
 const TASK_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 export interface TripServices {
   recorder: TripRecorder;
   taskStatus: ReadonlyStore<LocationTaskStatus>;
+  /** True from End trip until the user answers the offer to report the conditions. */
+  isReportOffered: StoreApi<boolean>;
   /** Applies `action` on the phone and queues it. Resolves when it is stored, before it is sent. */
   performAction(planId: string, action: TripAction): Promise<void>;
+  resolveProblem(problem: ReadinessProblem): Promise<void>;
   handleBackgroundReadings(readings: LocationReading[]): Promise<void>;
   syncInBackground(): Promise<void>;
   start(): Unsubscribe;
@@ -36,6 +42,7 @@ export interface TripServices {
 export function createTripServices(context: UserContext): TripServices {
   const { adapters, clock, ownPlans, queue, position, preferences, phoneSettings } = context;
   const recorder = createTripRecorder(context);
+  const isReportOffered = createStore(() => false);
 
   // Timers do not run in the background, so an unsent action also needs the task's callbacks.
   const task = createLocationTask(adapters, () => {
@@ -68,6 +75,8 @@ export function createTripServices(context: UserContext): TripServices {
   return {
     recorder,
     taskStatus: task.status,
+    isReportOffered,
+    resolveProblem: (problem) => resolveReadinessProblem(context, problem),
 
     async performAction(planId, requestedAction) {
       const now = clock.getTime();
@@ -78,6 +87,7 @@ export function createTripServices(context: UserContext): TripServices {
       // A headless launch finds the plan only in storage.
       await ownPlans.storeData();
       await queue.actions.appendItem({ id: adapters.device.createUuid(), planId, action });
+      isReportOffered.setState(action.type === 'end');
       // Android starts a foreground service only from the foreground, so this precedes any request.
       await syncTaskAndReminders();
       void queue.flushAllItems();

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
   const size = hasList ? { height: maxHeight * 0.88 } : { maxHeight };
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Modal

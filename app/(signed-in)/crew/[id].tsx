@@ -1,0 +1,1 @@
+export { EditCrewMemberScreen as default } from '@features/crew/CrewFormScreen';

@@ -1,0 +1,1 @@
+export { NewCrewMemberScreen as default } from '@features/crew/CrewFormScreen';

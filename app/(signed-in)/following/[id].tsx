@@ -1,0 +1,1 @@
+export { FollowedPlanScreen as default } from '@features/follow/FollowedPlanScreen';

@@ -1,0 +1,43 @@
+import { SECOND_MS } from '@core/time/time';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useIsOffline, useServices } from '../common/services';
+
+/** A slow connection must not keep a worried follower from the rescue steps. */
+const CHECK_TIMEOUT_MS = 5 * SECOND_MS;
+
+export type PlanCheck = 'checking' | 'current' | 'unconfirmed';
+
+/**
+ * Fetches the followed plans on mount, on returning to the foreground and when `isLate` changes,
+ * and returns whether the copy on screen reflects that fetch.
+ */
+export function usePlanCheck(isLate: boolean): PlanCheck {
+  const { follow, connection } = useServices();
+  const isForeground = useStore(connection, (state) => state.isForeground);
+  const hasSucceeded = useStore(
+    follow.followedPlans,
+    ({ fetchStatus }) => fetchStatus === 'succeeded',
+  );
+  const isOffline = useIsOffline();
+  const [result, setResult] = useState<{ isLate: boolean; hasTimedOut: boolean } | null>(null);
+
+  useEffect(() => {
+    if (!isForeground) return;
+    let isActive = true;
+    const timer = setTimeout(() => setResult({ isLate, hasTimedOut: true }), CHECK_TIMEOUT_MS);
+    void follow.followedPlans.refreshData().then(() => {
+      clearTimeout(timer);
+      if (isActive) setResult({ isLate, hasTimedOut: false });
+    });
+    return () => {
+      isActive = false;
+      clearTimeout(timer);
+      setResult(null);
+    };
+  }, [follow, isForeground, isLate]);
+
+  if (result?.isLate !== isLate) return 'checking';
+  return hasSucceeded && !isOffline && !result.hasTimedOut ? 'current' : 'unconfirmed';
+}
