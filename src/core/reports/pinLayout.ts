@@ -1,0 +1,42 @@
+import { projectLatitude, WORLD_WIDTH_DP, type MapView } from '../geo/mapView';
+import { wrapLongitude, type Position } from '../geo/position';
+import type { PublicReport } from './report';
+
+const MIN_PIN_OPACITY = 0.6;
+const OVERLAP_DISTANCE_DP = 24;
+/** On the smallest phone, no control covers a pin within this distance of the map centre. */
+const CLEAR_RADIUS_DP = 70;
+
+/** Falls from 1 at creation to `MIN_PIN_OPACITY` at expiry, so a confirm restores some opacity. */
+export function getPinOpacity(
+  { createdAt, expiresAt }: Pick<PublicReport, 'createdAt' | 'expiresAt'>,
+  now: number,
+): number {
+  const lifetimeMs = Date.parse(expiresAt) - Date.parse(createdAt);
+  const elapsedShare = Math.max(0, Math.min(1, (now - Date.parse(createdAt)) / lifetimeMs));
+  return Math.round((1 - elapsedShare * (1 - MIN_PIN_OPACITY)) * 100) / 100;
+}
+
+function getScreenDistanceDp(from: Position, to: Position, zoom: number): number {
+  const deltaX = wrapLongitude(to.lon - from.lon);
+  const deltaY = projectLatitude(to.lat) - projectLatitude(from.lat);
+  return (Math.hypot(deltaX, deltaY) / 360) * WORLD_WIDTH_DP * 2 ** zoom;
+}
+
+/** Returns the reports in `pressedIds`, and those that their pins cover at `zoom`. */
+export function listOverlappingReports<Item extends PublicReport>(
+  reports: Item[],
+  pressedIds: string[],
+  zoom: number,
+): Item[] {
+  const pressedReports = reports.filter(({ id }) => pressedIds.includes(id));
+  return reports.filter((report) =>
+    pressedReports.some(
+      (pressed) => getScreenDistanceDp(pressed, report, zoom) <= OVERLAP_DISTANCE_DP,
+    ),
+  );
+}
+
+export function isNearViewCenter(position: Position, { center, zoom }: MapView): boolean {
+  return getScreenDistanceDp(center, position, zoom) <= CLEAR_RADIUS_DP;
+}
