@@ -1,0 +1,1 @@
+export { PinPickerScreen as default } from '@features/reports/form/PinPickerScreen';
