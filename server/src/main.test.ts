@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { HOUR_MS } from '@core/time/time';
 import { getDatabaseName, replaceDatabaseName } from '@dev/database/databaseUrl';
 import { createEmptyDatabase } from '@dev/database/manageDatabase';
@@ -18,6 +21,8 @@ import { runConcurrently } from '@dev/testing/responses';
 import { connectSocket } from '@dev/testing/testSocket';
 import { waitUntil } from '@dev/testing/waitUntil';
 
+import { dependencies } from '../package.json';
+
 let database, smtp, variables;
 beforeAll(async () => {
   await buildProductionServer();
@@ -27,6 +32,15 @@ beforeAll(async () => {
   await spawnEntryPoint('migrate', { DATABASE_URL: database.url }).exitCode;
 });
 afterAll(() => smtp.close().then(database.drop));
+
+test("the build requires only the server's own dependencies", () => {
+  const bundle = readFileSync(path.join(__dirname, '../dist/main.js'), 'utf8');
+
+  const packageNames = [...bundle.matchAll(/require\("(?!node:)([^"/]+)/g)].map(([, name]) => name);
+
+  expect(packageNames).toContain('express');
+  expect(Object.keys(dependencies)).toEqual(expect.arrayContaining(packageNames));
+});
 
 test('migrating an up-to-date database succeeds with only DATABASE_URL', async () => {
   expect(await spawnEntryPoint('migrate', { DATABASE_URL: database.url }).exitCode).toBe(0);

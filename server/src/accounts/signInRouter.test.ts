@@ -108,6 +108,16 @@ describe('POST /auth/verify', () => {
   });
 });
 
+test('the cleanup job deletes an expired code with its address', async () => {
+  await requestCode();
+  server.clock.advanceTime(10 * MINUTE_MS);
+
+  // An instance runs its jobs when it starts, and `close` waits for them.
+  await (await server.startInstance()).close();
+
+  expect(await server.database.runQuery('table sign_in_codes')).toEqual([]);
+});
+
 describe('POST /auth/code', () => {
   function requestCodeFrom(client, clientAddress) {
     const headers = { 'X-Forwarded-For': clientAddress };
