@@ -7,5 +7,10 @@ export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, byteCount: file.size, readText: () => file.text() };
+  return {
+    name: asset.name,
+    byteCount: file.size,
+    // On iOS, `file.text()` rejects a whole file for one byte that is not valid UTF-8.
+    readText: async () => new TextDecoder().decode(await file.bytes()),
+  };
 }

@@ -1,6 +1,5 @@
 import { getPathDistanceNm } from '@core/geo/distance';
-import { routeSchema } from '@core/routes/route';
-import { parseInput } from '@core/validation/parseInput';
+import { parseRouteInput } from '@core/routes/routeSchema';
 import type { Router } from 'express';
 
 import type { ServerContext } from '../context';
@@ -14,7 +13,7 @@ export function createRouteRouter(context: ServerContext): Router {
     columns: routeColumns,
     listColumns: routeSummaryColumns,
     parseValues(body) {
-      const input = parseInput(routeSchema, body);
+      const input = parseRouteInput(body);
       return {
         ...input,
         pointCount: input.points.length,

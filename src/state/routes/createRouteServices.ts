@@ -1,21 +1,11 @@
-import type { RouteInput, RouteSummary } from '@core/routes/route';
-import { createCollection } from '@data/cache/collection';
-import { createSavedRecords, type SavedRecords } from '@data/cache/savedRecords';
-
 import type { UserContext } from '../contexts';
+import { createGpxImportStore, type GpxImportStore } from './gpxImportStore';
+import { createRouteCache, type RouteCache } from './routeCache';
 
-export interface RouteServices {
-  savedRoutes: SavedRecords<RouteSummary, RouteInput>;
+export interface RouteServices extends RouteCache {
+  gpxImport: GpxImportStore;
 }
 
-export function createRouteServices({ api, cache, clock }: UserContext): RouteServices {
-  const path = '/routes';
-  const collection = createCollection<RouteSummary>({
-    api,
-    storage: cache,
-    clock,
-    key: 'routes',
-    path,
-  });
-  return { savedRoutes: createSavedRecords(api, path, collection) };
+export function createRouteServices(context: UserContext): RouteServices {
+  return { ...createRouteCache(context), gpxImport: createGpxImportStore(context.adapters.device) };
 }

@@ -1,0 +1,1 @@
+export { SavedRouteScreen as default } from '@features/routes/editor/SavedRouteScreen';

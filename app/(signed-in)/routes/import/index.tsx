@@ -1,0 +1,1 @@
+export { ImportChoiceScreen as default } from '@features/routes/import/ImportChoiceScreen';

@@ -1,0 +1,1 @@
+export { RouteEditor as default } from '@features/routes/editor/RouteEditor';
