@@ -53,6 +53,8 @@ const ACCESS_TABLE = {
   'GET /reports/:id': [200, 200, 200, 200, 401],
   'DELETE /reports/:id': [204, 403, 403, 403, 401],
   'POST /reports/:id/vote': [403, 200, 200, 200, 401],
+  'GET /tides/nearest?lat=37.8&lon=-122.4': [200, 200, 200, 200, 401],
+  'GET /alerts?lat=37.8&lon=-122.4': [200, 200, 200, 200, 401],
   'SOCKET subscribe_plan': ['subscribed', 'subscribed', REFUSED, REFUSED, 1008],
   'SOCKET subscribe_area': ['subscribed', 'subscribed', 'subscribed', 'subscribed', 1008],
 };
