@@ -19,31 +19,32 @@ function readName(element: GpxElement): string | null {
   return element.name?.[0]?.['#text']?.trim() || null;
 }
 
-function readAngle(element: GpxElement, index: number, axis: keyof typeof AXES): number {
+function readAngle(element: GpxElement, pointLabel: string, axis: keyof typeof AXES): number {
   const { attribute, limitDeg } = AXES[axis];
   const text = element[attribute];
-  if (!text) throw createGpxError(`Point ${index + 1} in this file has no ${axis}`);
+  if (!text) throw createGpxError(`${pointLabel} has no ${axis}`);
   if (DECIMAL_PATTERN.test(text) && Math.abs(Number(text)) <= limitDeg) return Number(text);
   const quotedText = text.slice(0, MAX_QUOTED_LENGTH);
-  throw createGpxError(`Point ${index + 1} in this file has an invalid ${axis}: “${quotedText}”`);
+  throw createGpxError(`${pointLabel} has an invalid ${axis}: “${quotedText}”`);
 }
 
-function readPoints(elements: GpxElement[] = []): RoutePoint[] {
+function readPoints(kindLabel: string, elements: GpxElement[] = []): RoutePoint[] {
   return elements.map((element, index) => {
-    const lat = readAngle(element, index, 'latitude');
-    const lon = readAngle(element, index, 'longitude');
+    const pointLabel = `${kindLabel} ${index + 1}`;
+    const lat = readAngle(element, pointLabel, 'latitude');
+    const lon = readAngle(element, pointLabel, 'longitude');
     const name = readName(element);
     return name === null ? { lat, lon } : { lat, lon, name };
   });
 }
 
 function readRoute(route: GpxElement): RouteCandidate {
-  return { kind: 'route', name: readName(route), points: readPoints(route.rtept) };
+  return { kind: 'route', name: readName(route), points: readPoints('Route point', route.rtept) };
 }
 
 function readTrack(track: GpxElement): RouteCandidate {
   const pointElements = track.trkseg?.flatMap((segment) => segment.trkpt ?? []);
-  return { kind: 'track', name: readName(track), points: readPoints(pointElements) };
+  return { kind: 'track', name: readName(track), points: readPoints('Track point', pointElements) };
 }
 
 /**
@@ -55,7 +56,7 @@ export function parseRouteCandidates(xml: string): RouteCandidate[] {
   const candidates: RouteCandidate[] = [
     ...rte.map(readRoute),
     ...trk.map(readTrack),
-    { kind: 'waypoints', name: null, points: readPoints(wpt) },
+    { kind: 'waypoints', name: null, points: readPoints('Waypoint', wpt) },
   ];
   const usableCandidates = candidates.filter(
     ({ points }) => points.length >= MIN_ROUTE_POINT_COUNT,

@@ -7,13 +7,14 @@ import { Field } from '@ui/components/Field';
 import { FormTextField } from '@ui/components/TextField';
 import { spacing } from '@ui/tokens';
 import { router, useNavigation } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../common/Screen';
 import { useServices } from '../common/services';
 import { useAsyncAction } from '../common/useAsyncAction';
+import { useNewRecordId } from '../common/useNewRecordId';
 import { useUnsavedChangesGuard } from '../common/useUnsavedChangesGuard';
 import { LegsButton } from './LegsButton';
 import { RouteTotals } from './RouteTotals';
@@ -39,9 +40,9 @@ export function RouteForm({
   children,
   ...screenProps
 }: RouteFormProps): ReactNode {
-  const { adapters, routes } = useServices();
+  const { routes } = useServices();
   const navigation = useNavigation();
-  const [id] = useState(() => routeId ?? adapters.device.createUuid());
+  const newRouteId = useNewRecordId();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(routeNameSchema),
     values: { name: initialName },
@@ -53,7 +54,7 @@ export function RouteForm({
   const [saveRoute, isSaving] = useAsyncAction(
     handleSubmit(async ({ name }) => {
       if (hasTooFewPoints) return;
-      await routes.savedRoutes.saveRecord(id, { name, source, points });
+      await routes.savedRoutes.saveRecord(routeId ?? newRouteId, { name, source, points });
       allowLeaving();
       if (navigation.isFocused()) router.dismissTo('/routes');
     }),
