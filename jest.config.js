@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { compilerOptions } = require('./tsconfig.json');
 
 const pathAliases = Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
@@ -11,6 +13,8 @@ const moduleNameMapper = {
   '^axios$': require.resolve('axios'),
   '^ws$': require.resolve('ws'),
 };
+
+const WEB_SOCKET_SETUP = '<rootDir>/e2e/support/setUpWebSocket.js';
 
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
@@ -26,7 +30,7 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/e2e/support/setUpNativeModules.js'],
+    setupFilesAfterEnv: [WEB_SOCKET_SETUP, '<rootDir>/e2e/support/setUpNativeModules.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
@@ -41,6 +45,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: [WEB_SOCKET_SETUP],
       testMatch: ['**/*.test.ts'],
       transform: {
         '\\.ts$': [
@@ -58,6 +63,8 @@ module.exports = {
     createScreenProject('android'),
   ],
   testTimeout: 120_000,
+  // A test file can hold 25 of the 100 connections that PostgreSQL allows by default.
+  maxWorkers: Math.min(3, availableParallelism()),
   workerIdleMemoryLimit: '1.5GB',
   collectCoverageFrom: ['src/core/**/*.ts'],
   coverageReporters: ['text-summary'],

@@ -6,12 +6,16 @@ import { startDevelopmentServer } from './launcher/developmentServer';
 import { copyPreviewFiles, PREVIEW_DIRECTORY, ROOT_DIRECTORY, spawnExpo } from './launcher/expoCli';
 import { getLanAddress, readFreePort } from './launcher/ports';
 import { seedDatabase, TEST_LOGINS } from './seed/seedDatabase';
+import { waitUntil } from './testing/waitUntil';
+
+const METRO_START_TIMEOUT_MS = 180_000;
 
 /** Starts Metro, and ties its lifetime to this process in both directions. */
-function startMetro(projectDirectory: string, apiUrl: string, port: number): void {
+async function startMetro(projectDirectory: string, apiUrl: string, port: number): Promise<void> {
   const metro = spawnExpo(projectDirectory, apiUrl, ['start', '--port', String(port)]);
   metro.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.on('exit', () => metro.kill());
+  await waitUntil(() => fetch(`http://localhost:${port}/status`), METRO_START_TIMEOUT_MS);
 }
 
 async function startDevelopment(): Promise<void> {
@@ -26,8 +30,6 @@ async function startDevelopment(): Promise<void> {
   const server = await startDevelopmentServer(apiPort, databaseUrl);
   const stopSimulatedBoat = await seedDatabase(databaseUrl, localApiUrl);
   copyPreviewFiles();
-  startMetro(ROOT_DIRECTORY, phoneApiUrl, metroPort);
-  startMetro(PREVIEW_DIRECTORY, localApiUrl, previewPort);
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.once(signal, () => {
@@ -36,6 +38,10 @@ async function startDevelopment(): Promise<void> {
     });
   }
 
+  await Promise.all([
+    startMetro(ROOT_DIRECTORY, phoneApiUrl, metroPort),
+    startMetro(PREVIEW_DIRECTORY, localApiUrl, previewPort),
+  ]);
   console.log(`
 Browser preview  http://localhost:${previewPort} (the first load takes about a minute)
 Metro for phones http://${getLanAddress()}:${metroPort}

@@ -1,7 +1,7 @@
 import { waitUntil } from '@dev/testing/waitUntil';
 import { deviceComponents } from '@lib/deviceComponents';
 import { fireEvent, render, within } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { NativeModules, Platform, View } from 'react-native';
 
 import { loadAppModules } from './appModules';
 
@@ -46,6 +46,17 @@ function createAppDriver(view) {
     findText: (text) => findElement(`text ${text}`, () => view.queryAllByText(text)),
     waitForRemoval: (text) => waitUntil(() => expect(view.queryAllByText(text).length).toBe(0)),
     pressControl: async (name) => fireEvent.press(await findControl(name)),
+    holdControl: async (name) => fireEvent(await findControl(name), 'longPress'),
+    /** Presses `name`, and answers the native date and time pickers with `timestamp`. */
+    async pickTime(name, timestamp) {
+      NativeModules.RNCDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp });
+      NativeModules.RNCTimePicker.open.mockResolvedValue({ action: 'timeSetAction', timestamp });
+      fireEvent.press(await findControl(name));
+      if (Platform.OS === 'android') return new Promise((resolve) => setTimeout(resolve));
+      const picker = await findElement('picker', () => view.queryAllByTestId('date-time-picker'));
+      fireEvent(picker, 'change', { nativeEvent: { timestamp } });
+      fireEvent.press(await findControl('Done'));
+    },
     async enterText(label, text) {
       fireEvent.changeText(
         await findElement(`field ${label}`, () => view.queryAllByLabelText(label)),

@@ -4,8 +4,6 @@ require('react-native-gesture-handler/jestSetup');
 
 const { NativeModules } = require('react-native');
 
-globalThis.WebSocket = require('ws').WebSocket;
-
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -38,6 +36,8 @@ for (const name of MAPLIBRE_MODULE_NAMES) {
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `dueback://${path}`,
+  getLinkingURL: jest.fn(),
+  getInitialURL: async () => require('react-native').Linking.getInitialURL(),
   addEventListener: (type, listener) =>
     require('react-native').DeviceEventEmitter.addListener(type, listener),
 }));

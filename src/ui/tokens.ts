@@ -113,5 +113,6 @@ export const darkColors: ColorTokens = {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { sm: 8, md: 14, lg: 24, full: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
+export const HEADER_HEIGHT = 60;
 /** Text on a map scales with the system font size up to this factor. */
 export const MAX_MAP_FONT_SCALE = 1.3;

@@ -40,7 +40,7 @@ export function getSharingLabel(status: SharingStatus, followerCount: number): s
     other_phone: 'This phone is not sharing',
     no_position: 'Not sharing: waiting for GPS',
     rejected: 'Positions were refused',
-    not_sent: 'Not live: positions not sent yet',
+    not_sent: 'Not live: waiting to upload',
     live: followerCount === 0 ? 'Nobody is following' : `Sharing with ${followerCount}`,
   }[status];
 }

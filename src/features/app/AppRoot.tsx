@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 
 import { ServicesContext } from '../common/services';
+import { subscribeToFollowLinks } from './followLinks';
 
 interface AppRootProps {
   services: AppServices;
@@ -14,6 +15,7 @@ interface AppRootProps {
 
 export function AppRoot({ services, components, routes }: AppRootProps): ReactNode {
   useEffect(() => services.start(), [services]);
+  useEffect(() => subscribeToFollowLinks(services), [services]);
   return (
     <ServicesContext value={services}>
       <PlatformComponentsContext value={components}>

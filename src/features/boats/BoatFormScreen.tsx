@@ -5,7 +5,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { Button } from '@ui/components/Button';
 import { FormTextField, TextField } from '@ui/components/TextField';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { goBack } from '../common/navigation';
@@ -21,6 +21,7 @@ function BoatForm({ id, boat }: { id: string; boat?: Boat }): ReactNode {
   const { plans } = useServices();
   const units = useUnits();
   const length = convertLength(boat?.lengthFt ?? 0, units);
+  const [lengthText, setLengthText] = useState(boat ? length.value : '');
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(boatSchema),
     defaultValues: boat ?? boatSchema.getDefault(),
@@ -57,8 +58,11 @@ function BoatForm({ id, boat }: { id: string; boat?: Boat }): ReactNode {
             ref={field.ref}
             label={`Length (${length.unit})`}
             keyboardType="decimal-pad"
-            defaultValue={boat ? length.value : ''}
-            onChangeText={(text) => field.onChange(parseLengthFt(text, units))}
+            value={lengthText}
+            onChangeText={(text) => {
+              setLengthText(text);
+              field.onChange(parseLengthFt(text, units));
+            }}
             errorMessage={fieldState.error?.message}
           />
         )}

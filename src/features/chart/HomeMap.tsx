@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../common/services';
 import { ChartMap, type ChartMapProps } from './ChartMap';
 
-const UNITED_STATES_VIEW: MapView = { center: { lat: 38, lon: -96 }, zoom: 2.2 };
+export const UNITED_STATES_VIEW: MapView = { center: { lat: 38, lon: -96 }, zoom: 2.2 };
 const LOCAL_ZOOM = 11;
 /** Following the position from a wider view than this also zooms to `LOCAL_ZOOM`. */
 const MIN_FOLLOWING_ZOOM = 8;

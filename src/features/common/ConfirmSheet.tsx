@@ -1,4 +1,5 @@
 import { Button } from '@ui/components/Button';
+import { HoldButton } from '@ui/components/HoldButton';
 import { Sheet } from '@ui/components/Sheet';
 import type { Tone } from '@ui/tokens';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ export interface ConfirmSheetProps {
   confirmLabel: string;
   dismissLabel?: string;
   tone?: Tone;
+  requiresHold?: boolean;
   /** The sheet is dismissed when this resolves. A rejection shows a toast and keeps it open. */
   onConfirm: () => Promise<unknown> | void;
   onDismiss: () => void;
@@ -24,6 +26,7 @@ export function ConfirmSheet({
   confirmLabel,
   dismissLabel = 'Cancel',
   tone = 'danger',
+  requiresHold = false,
   onConfirm,
   onDismiss,
   children,
@@ -37,9 +40,17 @@ export function ConfirmSheet({
       title={title}
       onDismiss={onDismiss}
       footer={
-        // The dismiss button is last, so a second stray tap at the bottom of the screen is harmless.
         <>
-          <Button label={confirmLabel} tone={tone} isLoading={isLoading} onPress={confirmAction} />
+          {requiresHold ? (
+            <HoldButton label={confirmLabel} onHold={confirmAction} />
+          ) : (
+            <Button
+              label={confirmLabel}
+              tone={tone}
+              isLoading={isLoading}
+              onPress={confirmAction}
+            />
+          )}
           <Button label={dismissLabel} variant="outlined" tone="neutral" onPress={onDismiss} />
         </>
       }

@@ -1,6 +1,6 @@
 import { IconButton } from '@ui/components/IconButton';
 import { useColors } from '@ui/theme';
-import { spacing } from '@ui/tokens';
+import { HEADER_HEIGHT, spacing } from '@ui/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -95,7 +95,12 @@ export function ScrollScreen({ children, ...props }: ScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, padding: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: HEADER_HEIGHT,
+    padding: spacing.xs,
+  },
   title: { flex: 1 },
   largeTitle: { paddingLeft: spacing.md, paddingVertical: spacing.md },
   content: {

@@ -28,7 +28,8 @@ export function UnderwayActions({ plan }: { plan: FiledPlan }): ReactNode {
           tone="neutral"
           title="End this trip?"
           message="End it only when everyone is safely back. Sharing stops, and once this is sent, nobody is alerted about this trip."
-          confirmLabel="We are back, end the trip"
+          confirmLabel="Hold to end the trip"
+          requiresHold
           dismissLabel="Keep going"
           onConfirm={() => trips.performAction(plan.id, { type: 'end' })}
         />

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useColors } from '../theme';
-import { radii, spacing } from '../tokens';
+import { HEADER_HEIGHT, radii, spacing } from '../tokens';
 import { Icon, type IconName } from './Icon';
 
 export function showToast(message: string, type: 'info' | 'error' = 'info'): void {
@@ -32,7 +32,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast type="info" config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast type="info" config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,1 +1,0 @@
-export { FollowLinkScreen as default } from '@features/app/FollowLinkScreen';
