@@ -2,7 +2,7 @@
 // Replaces native code only. The JavaScript of MapLibre, the router and the app runs unmodified.
 require('react-native-gesture-handler/jestSetup');
 
-const { NativeModules } = require('react-native');
+const { Image, NativeModules } = require('react-native');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -45,3 +45,5 @@ jest.mock('expo-linking', () => ({
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   NativeModules[`RNC${name}`] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+Image.resolveAssetSource = () => ({ uri: 'file:///asset.png', scale: 1 });
