@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { createStore } from 'zustand';
 
 import { ChartMap } from '../../chart/ChartMap';
+import { UNITED_STATES_VIEW } from '../../chart/HomeMap';
 import { OwnPositionMarker } from '../../chart/OwnPositionMarker';
 import { RouteLine } from '../../chart/RouteLine';
 import { useServices } from '../../common/services';
@@ -13,8 +14,6 @@ import { DrawingSurface } from './DrawingSurface';
 import { GestureLine } from './GestureLine';
 import type { EditorMode } from './ModeBar';
 import { WaypointTargets } from './WaypointTargets';
-
-const UNITED_STATES_VIEW: MapView = { center: { lat: 38, lon: -96 }, zoom: 2.2 };
 
 interface EditorMapProps {
   size: ViewportSize;
