@@ -29,6 +29,7 @@ const featureSchema = object({
     expires: timeSchema.required(),
     ends: timeSchema.nullable(),
     geocode: object({ UGC: array(string().required()) }).optional(),
+    parameters: object({ AWIPSidentifier: array(string()) }).optional(),
     references: array(object({ identifier: string().required() })),
   }).required(),
 });
@@ -50,6 +51,13 @@ function convertToUtc(time: string): IsoTime {
   return toIsoTime(Date.parse(time));
 }
 
+/** Omits the product code, such as `SMWMFL`, that is the first line of some descriptions. */
+function getDescription({ description, parameters }: Feature['properties']): string {
+  const lines = (description ?? '').split('\n');
+  const hasProductCode = parameters?.AWIPSidentifier?.includes(lines[0]);
+  return (hasProductCode ? lines.slice(1) : lines).join('\n').trim();
+}
+
 export function toAlertMessage({ geometry, properties }: Feature): AlertMessage {
   return {
     alert: {
@@ -57,7 +65,7 @@ export function toAlertMessage({ geometry, properties }: Feature): AlertMessage 
       event: properties.event,
       severity: ALERT_SEVERITIES.find((severity) => severity === properties.severity) ?? 'Unknown',
       headline: properties.headline ?? null,
-      description: properties.description ?? '',
+      description: getDescription(properties),
       instruction: properties.instruction ?? null,
       areaDescription: properties.areaDesc ?? '',
       startsAt: convertToUtc(properties.onset ?? properties.effective ?? properties.sent),

@@ -77,6 +77,14 @@ test('an update is a current alert that names its predecessors', async () => {
   expect(messages).toMatchObject([{ replacedIds: ['first'] }]);
 });
 
+test('a description loses its leading product code', async () => {
+  const [{ alert }] = await fetchFeature({
+    description: 'SMWSEW\n\nWaterspouts.',
+    parameters: { AWIPSidentifier: ['SMWSEW'] },
+  });
+  expect(alert.description).toBe('Waterspouts.');
+});
+
 test('an alert with an unknown severity and no text is kept', async () => {
   const [{ alert }] = await fetchFeature({
     severity: 'Other',

@@ -1,4 +1,4 @@
-import { formatAge, formatTimeInSentence } from '../format/times';
+import { formatTimeInSentence } from '../format/times';
 import { hasStarted, type AlertSeverity, type WeatherAlert } from './alert';
 import type { AlertStatus, AvailableAlerts } from './alertStatus';
 
@@ -31,7 +31,9 @@ function describePeriod(alert: WeatherAlert, now: number): string {
 function summarizeAvailableAlerts(alerts: AvailableAlerts, now: number): AlertSummary {
   const [mostSevere] = alerts.items;
   if (alerts.isStale) {
-    const detail = `Stale · ${formatAge(alerts.fetchedAt, now)}`;
+    const lastCheck =
+      alerts.distanceNm === null ? formatTimeInSentence(alerts.fetchedAt, now) : 'elsewhere';
+    const detail = `Stale · checked ${lastCheck}`;
     return { title: mostSevere?.event ?? 'Alerts not up to date', detail };
   }
   if (mostSevere) return { title: mostSevere.event, detail: describePeriod(mostSevere, now) };
@@ -45,13 +47,4 @@ export function summarizeAlerts(status: AlertStatus, now: number): AlertSummary 
   return status.kind === 'available'
     ? summarizeAvailableAlerts(status, now)
     : FIXED_SUMMARIES[status.kind];
-}
-
-/** Joins the lines that the provider wraps at a fixed width. Paragraphs and list items stay apart. */
-export function unwrapAlertText(text: string): string {
-  return text
-    .trim()
-    .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/ *\n(?! *([*-] |\.[A-Z])) */g, ' '))
-    .join('\n\n');
 }

@@ -1,5 +1,6 @@
 import { hasStarted, type WeatherAlert } from '@core/alerts/alert';
-import { SEVERITY_LABELS, unwrapAlertText } from '@core/alerts/alertDescription';
+import { SEVERITY_LABELS } from '@core/alerts/alertDescription';
+import { parseAlertParagraphs, unwrapAlertText } from '@core/alerts/alertText';
 import { formatDayAndTime } from '@core/format/times';
 import { DetailRow } from '@ui/components/DetailRow';
 import { MutedText } from '@ui/components/MutedText';
@@ -28,9 +29,12 @@ export function AlertSection({ alert, now }: { alert: WeatherAlert; now: number 
           message={unwrapAlertText(alert.instruction)}
         />
       ) : null}
-      <Text selectable variant="bodyLarge">
-        {unwrapAlertText(alert.description)}
-      </Text>
+      {parseAlertParagraphs(alert.description).map(({ label, text }, index) => (
+        <Text key={index} selectable variant="bodyLarge">
+          {label !== null && <Text variant="titleMedium">{label}: </Text>}
+          {text}
+        </Text>
+      ))}
       {alert.headline ? <MutedText variant="bodySmall">{alert.headline}</MutedText> : null}
     </Section>
   );

@@ -49,7 +49,7 @@ export function TideSummary({ tides, now, isExpanded, onPress }: TideSummaryProp
         style={styles.text}
       >
         {title}
-        <MutedText> · {isExpanded ? trend : (nextExtreme ?? trend)}</MutedText>
+        <MutedText> · {isExpanded || isStale ? trend : (nextExtreme ?? trend)}</MutedText>
       </Text>
       {isStale && (
         <Text
