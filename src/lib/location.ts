@@ -18,6 +18,8 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
   activityType: Location.ActivityType.OtherNavigation,
   // iOS classifies a slow boat as stationary, and would pause the updates.
   pausesUpdatesAutomatically: false,
+  // In the background, readings arrive in batches, so the app wakes less often.
+  deferredUpdatesInterval: 5000,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
     notificationTitle: 'Dueback is running for your trip',

@@ -39,6 +39,7 @@ async function buildNotification({
     data: { path },
     android: {
       channelId,
+      smallIcon: 'notification_icon',
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
     },

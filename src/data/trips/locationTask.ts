@@ -20,33 +20,34 @@ export function createLocationTask(
   isNeeded: () => boolean,
 ): LocationTask {
   const status = createStore<LocationTaskStatus>(() => 'stopped');
-  /** The last delivery, or when this process first saw the task registered. */
+  /** The last delivery, or when the task became necessary. */
   let lastActivityAt: number | null = null;
+  // The registration outlives a killed process, but Android's foreground service does not, so each
+  // process starts the task once. Further starts make failures more frequent.
+  let isStartRequired = true;
 
   async function stopTask(nextStatus: LocationTaskStatus): Promise<void> {
     if (await location.isTaskRegistered()) await location.stopTask();
     lastActivityAt = null;
+    isStartRequired = true;
     status.setState(nextStatus);
-  }
-
-  async function startTask(): Promise<boolean> {
-    if (!device.isForeground()) return false;
-    return location.startTask().then(
-      () => true,
-      () => false,
-    );
   }
 
   const syncTask = coalesceRuns(async () => {
     if (!isNeeded()) return stopTask('stopped');
     if ((await location.getPermission()).scope !== 'always') return stopTask('no_permission');
-    // Restarting a task that delivers makes failures more frequent, so a registered one is left.
-    if (!(await location.isTaskRegistered()) && !(await startTask())) return stopTask('failed');
 
     lastActivityAt ??= phoneClock.getTime();
     const isSilent = phoneClock.getTime() - lastActivityAt > MAX_LIVE_AGE_MS;
-    // The registration outlives a killed process, so a task that falls silent is started once more.
-    if (isSilent && status.getState() !== 'silent') await startTask();
+    if (isSilent && status.getState() !== 'silent') isStartRequired = true;
+    if (isStartRequired && device.isForeground()) {
+      try {
+        await location.startTask();
+        isStartRequired = false;
+      } catch {
+        return status.setState('failed');
+      }
+    }
     status.setState(isSilent ? 'silent' : 'running');
   });
 
