@@ -21,12 +21,18 @@ export function WebMapOverlay({
 }: MapOverlayProps): ReactNode {
   const { map, pressHandlersBySourceId } = useLoadedMap();
   const layersJson = JSON.stringify(layers);
-  const { radius: clusterRadius, maxZoom: clusterMaxZoom } = cluster ?? {};
+  const {
+    radius: clusterRadius,
+    maxZoom: clusterMaxZoom,
+    minPointCount: clusterMinPoints,
+  } = cluster ?? {};
 
   useEffect(() => {
     const addedLayers: OverlayLayer[] = JSON.parse(layersJson);
     const clusterOptions =
-      clusterRadius === undefined ? {} : { cluster: true, clusterRadius, clusterMaxZoom };
+      clusterRadius === undefined
+        ? {}
+        : { cluster: true, clusterRadius, clusterMaxZoom, clusterMinPoints };
     map.addSource(id, {
       type: 'geojson',
       data: { type: 'FeatureCollection', features: [] },
@@ -39,7 +45,7 @@ export function WebMapOverlay({
       addedLayers.forEach((layer) => map.removeLayer(layer.id));
       map.removeSource(id);
     };
-  }, [map, id, level, layersJson, clusterRadius, clusterMaxZoom]);
+  }, [map, id, level, layersJson, clusterRadius, clusterMaxZoom, clusterMinPoints]);
 
   useEffect(
     () => void map.getSource<GeoJSONSource>(id)?.setData(data),
@@ -58,8 +64,11 @@ export function WebMapImages({ images }: MapImagesProps): ReactNode {
   useEffect(() => {
     let isMounted = true;
     Object.entries(images).forEach(async ([name, moduleId]) => {
-      const { data } = await map.loadImage(Asset.fromModule(moduleId).uri);
-      if (isMounted && !map.hasImage(name)) map.addImage(name, data);
+      // A web bundle always resolves to the 1x file, whereas a phone selects the 3x file.
+      const pixelRatio = window.devicePixelRatio > 1 ? 3 : 1;
+      const { uri } = Asset.fromModule(moduleId);
+      const { data } = await map.loadImage(pixelRatio > 1 ? uri.replace('.png', '@3x.png') : uri);
+      if (isMounted && !map.hasImage(name)) map.addImage(name, data, { pixelRatio });
     });
     return () => void (isMounted = false);
   }, [map, images]);

@@ -2,6 +2,7 @@ import { getDistanceNm } from '../geo/distance';
 import type { Position } from '../geo/position';
 import type { Area } from '../live/messages';
 import { MINUTE_MS } from '../time/time';
+import { RuleError } from '../validation/RuleError';
 import { buildReport } from './buildReport';
 import type { Report, ReportType, VoteKind } from './report';
 import { getExpiryTime, isExpired } from './reportRules';
@@ -36,10 +37,20 @@ export function isNewOwnReport(report: Report, now: number): boolean {
   return report.isOwn && now - Date.parse(report.createdAt) < NEW_REPORT_AGE_MS;
 }
 
-/** Builds a queued report as of its observation time, so it also builds one that has expired. */
-export function buildUnsentReport(id: string, input: ReportInput, now: number): DisplayedReport {
-  const observedAt = input.observedAt ? Date.parse(input.observedAt) : now;
-  return { ...buildReport(id, input, observedAt), isOwn: true, ownVote: null, isUnsent: true };
+/** Returns the report that the server would store at `now`, or the error that it would answer. */
+export function previewQueuedReport(
+  id: string,
+  input: ReportInput,
+  now: number,
+): DisplayedReport | RuleError {
+  // A clock correction can move `now` before `observedAt`, which must not invalidate the fix.
+  const previewTime = input.observedAt ? Math.max(now, Date.parse(input.observedAt)) : now;
+  try {
+    return { ...buildReport(id, input, previewTime), isOwn: true, ownVote: null, isUnsent: true };
+  } catch (error) {
+    if (error instanceof RuleError) return error;
+    throw error;
+  }
 }
 
 export function applyVote(report: Report, kind: VoteKind): Report {
@@ -61,7 +72,8 @@ export function listDisplayedReports(sources: ReportSources, now: number): Displ
   // A report whose acknowledgement was lost is both queued and fetched.
   const unsentReports = unsentItems
     .filter(({ id }) => !fetchedReports.some((report) => report.id === id))
-    .map(({ id, input }) => buildUnsentReport(id, input, now));
+    .map(({ id, input }) => previewQueuedReport(id, input, now))
+    .flatMap((preview) => (preview instanceof RuleError ? [] : [preview]));
   return [...sentReports, ...unsentReports].filter((report) => !isExpired(report, now));
 }
 

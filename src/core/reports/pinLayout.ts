@@ -6,6 +6,7 @@ const MIN_PIN_OPACITY = 0.6;
 const OVERLAP_DISTANCE_DP = 24;
 /** On the smallest phone, no control covers a pin within this distance of the map centre. */
 const CLEAR_RADIUS_DP = 70;
+const MIN_REVEALING_ZOOM = 9;
 
 /** Falls from 1 at creation to `MIN_PIN_OPACITY` at expiry, so a confirm restores some opacity. */
 export function getPinOpacity(
@@ -37,6 +38,17 @@ export function listOverlappingReports<Item extends PublicReport>(
   );
 }
 
-export function isNearViewCenter(position: Position, { center, zoom }: MapView): boolean {
-  return getScreenDistanceDp(center, position, zoom) <= CLEAR_RADIUS_DP;
+/** Returns the view that shows the pin of a submitted report, or null to leave the camera alone. */
+export function getRevealingView(
+  report: Pick<PublicReport, 'mode' | 'lat' | 'lon'>,
+  fix: Position | null,
+  view: MapView | null,
+): MapView | null {
+  const isCentered = (position: Position): boolean =>
+    view !== null && getScreenDistanceDp(view.center, position, view.zoom) <= CLEAR_RADIUS_DP;
+  const zoom = Math.max(view?.zoom ?? 0, MIN_REVEALING_ZOOM);
+  // A camera that follows the boat must keep following it, although the boat has left the pin.
+  const isFollowingBoat = report.mode === 'at_position' && (!view || isCentered(fix ?? report));
+  if (isFollowingBoat || (isCentered(report) && zoom === view?.zoom)) return null;
+  return { center: { lat: report.lat, lon: report.lon }, zoom };
 }

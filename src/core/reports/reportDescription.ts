@@ -10,7 +10,9 @@ import type { PositionProblem } from './reportDraft';
 import { isPinInRange, MAX_PIN_DISTANCE_NM, MAX_REPORTER_FIX_ACCURACY_M } from './reportRules';
 import { formatWaveHeight, getSeaStateName } from './waveHeight';
 
-export type ReportContent = Pick<PublicReport, 'type' | 'waveFt' | 'weather' | 'note'>;
+const MIN_BEARING_DISTANCE_NM = 0.005;
+
+type ReportContent = Pick<PublicReport, 'type' | 'waveFt' | 'weather' | 'note'>;
 
 export const REPORT_TYPE_LABELS: Record<ReportType, string> = {
   wave: 'Wave height',
@@ -54,10 +56,17 @@ export function formatReportDistance(distanceNm: number, units: Units): string {
   return formatDistance(distanceNm, units, distanceNm < 0.095 ? 2 : 1);
 }
 
+/** Returns null when `target` is so close that GPS error decides the bearing. */
+export function describeBearing(origin: Position, target: Position): string | null {
+  const isMeaningful = getDistanceNm(origin, target) >= MIN_BEARING_DISTANCE_NM;
+  return isMeaningful ? formatBearing(getBearingDeg(origin, target)) : null;
+}
+
 /** Formats the distance and true bearing of `target`, for example `1.2 nm, 045°T`. */
 export function formatOffset(origin: Position, target: Position, units: Units): string {
   const distance = formatReportDistance(getDistanceNm(origin, target), units);
-  return `${distance}, ${formatBearing(getBearingDeg(origin, target))}`;
+  const bearing = describeBearing(origin, target);
+  return bearing ? `${distance}, ${bearing}` : distance;
 }
 
 export function formatAccuracy(accuracyM: number, units: Units): string {

@@ -60,10 +60,14 @@ export function findPinProblem({
   return fix && !isPinInRange(pin, fix) ? 'pin_too_far' : null;
 }
 
+export function getDraftPosition({ mode, pin, fix }: ReportDraft): Position | null {
+  return mode === 'pinned' ? pin : fix;
+}
+
 /** Throws a `RuleError` when a value that the type requires is missing. */
 export function buildDraftInput(draft: ReportDraft, values: ReportValues): ReportInput {
-  const { mode, observedAt, fix, pin } = draft;
-  const position = mode === 'pinned' ? pin : fix;
+  const { mode, observedAt, fix } = draft;
+  const position = getDraftPosition(draft);
   return parseInput(reportSchema, {
     ...values,
     mode,

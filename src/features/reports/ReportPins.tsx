@@ -1,14 +1,15 @@
 import { toPosition, type Coordinate } from '@core/geo/position';
-import { isNearViewCenter, listOverlappingReports } from '@core/reports/pinLayout';
+import { listOverlappingReports } from '@core/reports/pinLayout';
 import { MAX_ZOOM, type CameraTarget } from '@ui/map/mapProps';
 import { usePlatformComponents } from '@ui/platformComponents';
 import { router } from 'expo-router';
 import type { Feature } from 'geojson';
-import { memo, useCallback, useEffect, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 
 import { useServices } from '../common/services';
 import { PinSprites } from './pins/PinSprites';
 import { usePinOverlays } from './pins/usePinOverlays';
+import { useRevealSubmissions } from './pins/useRevealSubmissions';
 import { useFilteredReports } from './reportHooks';
 
 const CLUSTER_ZOOM_STEP = 2;
@@ -23,15 +24,7 @@ export const ReportPins = memo(function ReportPins({ onMoveCamera }: ReportPinsP
   const { chart, reports } = useServices();
   const filteredReports = useFilteredReports();
   const overlays = usePinOverlays(filteredReports);
-
-  useEffect(
-    () =>
-      reports.subscribeToSubmissions((position) => {
-        const view = chart.lastView.getState();
-        if (view && !isNearViewCenter(position, view)) onMoveCamera({ center: position });
-      }),
-    [chart, onMoveCamera, reports],
-  );
+  useRevealSubmissions(onMoveCamera);
 
   const handlePress = useCallback(
     (features: Feature[]) => {

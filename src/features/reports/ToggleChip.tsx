@@ -35,7 +35,7 @@ export function ToggleChip({
       style={[styles.chip, { backgroundColor, borderColor: isSelected ? action.main : outline }]}
     >
       <Icon name={isSelected ? 'check' : icon} color={color} size={18} />
-      <Text variant="titleSmall" style={{ color }}>
+      <Text variant="titleSmall" style={[styles.label, { color }]}>
         {label}
       </Text>
       {count !== undefined && (
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
+  label: { flexShrink: 1 },
 });

@@ -27,6 +27,7 @@ export const NativeMapOverlay = memo(function NativeMapOverlay({
       cluster={cluster !== undefined}
       clusterRadius={cluster?.radius}
       clusterMaxZoom={cluster?.maxZoom}
+      clusterMinPoints={cluster?.minPointCount}
       hitbox={HITBOX}
       onPress={onPress && handlePress}
     >

@@ -1,4 +1,3 @@
-import type { Position } from '@core/geo/position';
 import type { DisplayedReport } from '@core/reports/displayedReports';
 import type { ReportInput } from '@core/reports/reportSchema';
 import {
@@ -31,8 +30,8 @@ export interface ReportServices {
   /** The reports under the last press on overlapping pins, until their sheet is dismissed. */
   overlappingIds: StoreApi<string[]>;
   submitReport(input: ReportInput): Promise<SubmitResult>;
-  /** Reports the position of each submitted report, whether it is sent or queued. */
-  subscribeToSubmissions: Emitter<Position>['subscribe'];
+  /** Emits each submitted report, whether it is sent or queued. */
+  subscribeToSubmissions: Emitter<ReportInput>['subscribe'];
   deleteReport(report: DisplayedReport): Promise<void>;
   start(): Unsubscribe;
 }
@@ -43,7 +42,7 @@ export function createReportServices(context: UserContext): ReportServices {
   const outbox = createReportOutbox(context, feed, changes);
   const display = createDisplayStore(context, feed, changes);
   const typeFilter = createTypeFilterStore();
-  const submissions = createEmitter<Position>();
+  const submissions = createEmitter<ReportInput>();
 
   return {
     feed,
@@ -56,7 +55,7 @@ export function createReportServices(context: UserContext): ReportServices {
     async submitReport(input) {
       const result = await outbox.submitReport(input);
       typeFilter.revealType(input.type);
-      submissions.emit({ lat: input.lat, lon: input.lon });
+      submissions.emit(input);
       return result;
     },
     subscribeToSubmissions: submissions.subscribe,

@@ -1,6 +1,5 @@
 import { buildReport } from '@core/reports/buildReport';
-import { buildUnsentReport } from '@core/reports/displayedReports';
-import { isExpired } from '@core/reports/reportRules';
+import { previewQueuedReport } from '@core/reports/displayedReports';
 import type { ReportInput } from '@core/reports/reportSchema';
 import { SECOND_MS } from '@core/time/time';
 import { RuleError } from '@core/validation/RuleError';
@@ -16,7 +15,6 @@ import type { ReportChanges } from './reportChanges';
 /** How long Submit waits for the server before it leaves the report to the queue. */
 const SUBMIT_TIMEOUT_MS = 3 * SECOND_MS;
 const MAX_DISCARDED_ID_COUNT = 50;
-const EXPIRED_MESSAGE = 'This report expired before it could be sent';
 
 export interface SubmitResult {
   isSent: boolean;
@@ -49,12 +47,13 @@ export function createReportOutbox(
     });
   }
 
+  /** Tells the user about an expired report also while the server cannot be reached. */
   const refuseExpiredReports = coalesceRuns(async () => {
     await queue.reports.loadState();
-    const now = clock.getTime();
     for (const item of queue.reports.getState().unsent) {
-      if (isExpired(buildUnsentReport(item.id, item.input, now), now)) {
-        await queue.reports.settleItem(item, { refusalMessage: EXPIRED_MESSAGE });
+      const preview = previewQueuedReport(item.id, item.input, clock.getTime());
+      if (preview instanceof RuleError) {
+        await queue.reports.settleItem(item, { refusalMessage: preview.message });
       }
     }
   });

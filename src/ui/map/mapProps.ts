@@ -46,7 +46,7 @@ export interface MapOverlayProps {
   level: OverlayLevel;
   data: GeoJSON;
   layers: OverlayLayer[];
-  cluster?: { radius: number; maxZoom: number };
+  cluster?: { radius: number; maxZoom: number; minPointCount: number };
   /** Receives every feature under the finger. The map's `onPress` is then not called. */
   onPress?: (features: Feature[]) => void;
 }

@@ -5,10 +5,10 @@ import { ButtonRow } from '@ui/components/ButtonRow';
 import { MutedText } from '@ui/components/MutedText';
 import { Notice } from '@ui/components/Notice';
 import { showToast } from '@ui/components/toasts';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ConfirmSheet } from '../../common/ConfirmSheet';
+import { ConfirmButton } from '../../common/ConfirmButton';
 import { goBack } from '../../common/navigation';
 import { useServices } from '../../common/services';
 import { showErrorToast } from '../../common/useAsyncAction';
@@ -37,9 +37,7 @@ export function VoteButtons({ report }: { report: DisplayedReport }): ReactNode 
   }
   return (
     <>
-      <MutedText variant="bodySmall">
-        Confirm if you see it too. Flag if it is wrong or gone.
-      </MutedText>
+      <MutedText variant="bodySmall">Confirm if you see it. Flag if wrong or gone.</MutedText>
       <ButtonRow>
         <Button
           label="Flag"
@@ -56,7 +54,6 @@ export function VoteButtons({ report }: { report: DisplayedReport }): ReactNode 
 
 export function DeleteButton({ report }: { report: DisplayedReport }): ReactNode {
   const { reports } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteReport(): void {
     goBack();
@@ -64,23 +61,13 @@ export function DeleteButton({ report }: { report: DisplayedReport }): ReactNode
   }
 
   return (
-    <>
-      <Button
-        label="Delete"
-        icon="trash-can-outline"
-        variant="outlined"
-        tone="danger"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Delete your report?"
-          message="Other boaters will not see it. This cannot be undone."
-          confirmLabel="Delete report"
-          onConfirm={deleteReport}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label="Delete"
+      icon="trash-can-outline"
+      title="Delete your report?"
+      message="Other boaters will not see it. This cannot be undone."
+      confirmLabel="Delete report"
+      onConfirm={deleteReport}
+    />
   );
 }

@@ -5,12 +5,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { OwnPositionMarker } from '../../chart/OwnPositionMarker';
 import { goBack } from '../../common/navigation';
 import { ResourceFallback } from '../../common/ResourceStatus';
 import { ScrollScreen } from '../../common/Screen';
 import { useServices } from '../../common/services';
 import { OfflineChip } from '../OfflineChip';
-import { PinPreviewMap } from '../pins/PinPreviewMap';
+import { SinglePin } from '../pins/SinglePin';
+import { PreviewMap } from '../PreviewMap';
 import { useAreReportsStale, useReports } from '../reportHooks';
 import { DeleteButton, VoteButtons } from './ReportActions';
 import { ReportFacts, ReportFigures, ReportHeadline } from './ReportSections';
@@ -51,14 +53,17 @@ export function ReportDetailScreen(): ReactNode {
           tone="warning"
           icon="cloud-upload-outline"
           title="Not sent yet"
-          message="Only you can see this report. Dueback keeps trying to send it."
+          message="This report is saved on your phone. Dueback keeps trying to send it."
         />
       ) : (
         <OfflineChip />
       )}
       <ReportHeadline report={report} />
       <ReportFigures report={report} />
-      <PinPreviewMap pin={report} isStale={isStale} />
+      <PreviewMap center={report}>
+        <SinglePin pin={report} isStale={isStale} />
+        <OwnPositionMarker />
+      </PreviewMap>
       <ReportFacts report={report} />
     </ScrollScreen>
   );

@@ -1,9 +1,10 @@
-import { formatBearing, formatPosition } from '@core/format/positions';
+import { formatPosition } from '@core/format/positions';
 import { formatCount } from '@core/format/quantities';
 import { formatAge, formatDayAndTime } from '@core/format/times';
-import { getBearingDeg, getDistanceNm } from '@core/geo/distance';
+import { getDistanceNm } from '@core/geo/distance';
 import type { DisplayedReport } from '@core/reports/displayedReports';
 import {
+  describeBearing,
   describeMode,
   describePositionSource,
   describeTimeLeft,
@@ -87,7 +88,7 @@ export function ReportFigures({ report }: SectionProps): ReactNode {
               label="Distance"
               value={formatReportDistance(getDistanceNm(origin, report), units)}
             />
-            <Figure label="Bearing" value={formatBearing(getBearingDeg(origin, report))} />
+            <Figure label="Bearing" value={describeBearing(origin, report) ?? '–'} />
           </>
         )}
         <Figure label="Time left" value={describeTimeLeft(report, now)} />

@@ -8,7 +8,7 @@ import { Text } from 'react-native-paper';
 
 interface ChoiceTileProps {
   label: string;
-  /** The most tiles in one row. A label that needs more width wraps the row earlier. */
+  /** The most tiles in one row. */
   columnCount: 2 | 3;
   /** With this, the tile is a radio button. */
   isSelected?: boolean;
@@ -41,7 +41,9 @@ export function ChoiceTile({
       ]}
     >
       {children}
-      <Text variant="titleMedium">{label}</Text>
+      <Text variant="titleMedium" style={styles.label}>
+        {label}
+      </Text>
       {isSelected && (
         <View style={styles.check}>
           <Icon name="check-circle" color={action.main} size={20} />
@@ -65,7 +67,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     borderWidth: 1,
   },
-  halfWidth: { minWidth: '48%', minHeight: 116 },
+  halfWidth: { flexBasis: '40%', minHeight: 100 },
   thirdWidth: { minWidth: '31%', minHeight: 88 },
+  label: { textAlign: 'center' },
   check: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -15,8 +15,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { OwnPositionMarker } from '../../chart/OwnPositionMarker';
 import { useServices, useUnits } from '../../common/services';
-import { PinPreviewMap } from '../pins/PinPreviewMap';
+import { SinglePin } from '../pins/SinglePin';
+import { PreviewMap } from '../PreviewMap';
 
 interface ModeInputProps {
   draft: ReportDraft;
@@ -59,7 +61,10 @@ export function ModeInput({ draft, values, onOpenPinPicker }: ModeInputProps): R
       />
       {isPinned && pin && (
         <View>
-          <PinPreviewMap pin={{ ...values, ...pin, mode }} />
+          <PreviewMap center={pin}>
+            <SinglePin pin={{ ...values, ...pin, mode }} />
+            <OwnPositionMarker />
+          </PreviewMap>
           <View style={styles.moveButton}>
             <MapButton
               isLabelVisible
@@ -75,5 +80,5 @@ export function ModeInput({ draft, values, onOpenPinPicker }: ModeInputProps): R
 }
 
 const styles = StyleSheet.create({
-  moveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  moveButton: { position: 'absolute', top: spacing.sm, right: 0 },
 });

@@ -48,4 +48,4 @@ export function NoteField({ note, onChange }: NoteInputProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ suggestion: { flexGrow: 1, minWidth: '48%' } });
+const styles = StyleSheet.create({ suggestion: { flexGrow: 1, flexBasis: '40%' } });

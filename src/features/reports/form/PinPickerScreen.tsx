@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChartMap } from '../../chart/ChartMap';
+import { UNITED_STATES_VIEW } from '../../chart/HomeMap';
 import { OwnPositionMarker } from '../../chart/OwnPositionMarker';
 import { goBack } from '../../common/navigation';
 import { Screen } from '../../common/Screen';
@@ -21,7 +22,6 @@ import { PinRangeRing } from './PinRangeRing';
 import { useDraft, useTypeParameter } from './useDraft';
 
 const MIN_INITIAL_ZOOM = 10;
-const FALLBACK_VIEW: MapView = { center: { lat: 38, lon: -96 }, zoom: 2.2 };
 
 function getInitialView(draft: ReportDraft, chartView: MapView): MapView {
   const center = findPinProblem(draft) ? draft.fix : draft.pin;
@@ -34,7 +34,7 @@ function PinPicker({ draft, type }: { draft: ReportDraft; type: ReportType }): R
   const units = useUnits();
   const [pin, setPin] = useState(draft.pin);
   const [view, setView] = useState(() =>
-    getInitialView(draft, chart.lastView.getState() ?? FALLBACK_VIEW),
+    getInitialView(draft, chart.lastView.getState() ?? UNITED_STATES_VIEW),
   );
   const problem = findPinProblem({ pin, fix });
   const limitText = describePinLimit(fix, units);

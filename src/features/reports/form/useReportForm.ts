@@ -9,7 +9,7 @@ import { useServices } from '../../common/services';
 import { getErrorMessage, useAsyncAction } from '../../common/useAsyncAction';
 import { useUnsavedChangesGuard } from '../../common/useUnsavedChangesGuard';
 
-const QUEUED_MESSAGE = 'Saved on this phone. It will be sent when you have signal.';
+const QUEUED_MESSAGE = 'It is saved, and will be sent when you have signal.';
 
 interface ReportForm {
   values: ReportValues;
@@ -36,7 +36,7 @@ export function useReportForm(draft: ReportDraft, type: ReportType): ReportForm 
 
   const [sendInput, isSending] = useAsyncAction(async (input: ReportInput) => {
     const { isSent, serverMessage } = await reports.submitReport(input);
-    showToast(isSent ? 'Report sent' : (serverMessage ?? QUEUED_MESSAGE));
+    showToast(isSent ? 'Report sent' : `Not sent yet. ${serverMessage ?? QUEUED_MESSAGE}`);
     setIsSubmitted(true);
   });
   const isSubmitting = isSending || isSubmitted;

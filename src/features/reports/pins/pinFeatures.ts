@@ -39,7 +39,11 @@ function getHeightLabel({ type, waveFt }: Pin, units: Units): string {
   return waveFt === null ? 'Wave' : formatWaveHeight(waveFt, units);
 }
 
-function buildProperties(pin: Pin, { themeName, isStale, units }: PinStyle): PinProperties {
+function buildProperties(
+  pin: Pin,
+  sortKey: number,
+  { themeName, isStale, units }: PinStyle,
+): PinProperties {
   const { type, mode, isUnsent, opacity } = pin;
   const colors = REPORT_COLORS[themeName];
   const isGrey = isStale || isUnsent;
@@ -50,7 +54,7 @@ function buildProperties(pin: Pin, { themeName, isStale, units }: PinStyle): Pin
     heightLabel: getHeightLabel(pin, units),
     heightColor: mode === 'pinned' ? colors[isGrey ? 'stale' : type] : colors.onSolid,
     isUnsent,
-    sortKey: -pin.lat,
+    sortKey,
   };
 }
 
@@ -58,12 +62,13 @@ export function buildPinFeatures(
   pins: Pin[],
   style: PinStyle,
 ): FeatureCollection<Point, PinProperties> {
+  const pinsByOpacity = [...pins].sort((first, second) => first.opacity - second.opacity);
   return {
     type: 'FeatureCollection',
-    features: pins.map((pin) => ({
+    features: pinsByOpacity.map((pin, index) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: toCoordinate(pin) },
-      properties: buildProperties(pin, style),
+      properties: buildProperties(pin, index, style),
     })),
   };
 }

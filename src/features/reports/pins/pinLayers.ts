@@ -5,12 +5,14 @@ import type { ColorTokens } from '@ui/tokens';
 import { PIN_SIZE } from './pinDesign';
 
 /** `maxZoom` is below the map's maximum zoom, so every cluster can be expanded. */
-export const PIN_CLUSTERING = { radius: 44, maxZoom: 12 };
+export const PIN_CLUSTERING = { radius: 44, maxZoom: 12, minPointCount: 3 };
 
 const HEIGHT_TEXT_SIZE = 14;
+const COUNT_TEXT_SIZE = 15;
+/** Clusters are raised like the heads of pins, so the user's position marker covers neither. */
+const HEAD_OFFSET_Y = -(PIN_SIZE.tailHeight + PIN_SIZE.headHeight / 2);
 
 export function buildPinLayer(sourceId: string): OverlayLayer {
-  const { headHeight, tailHeight, waveIconWidth } = PIN_SIZE;
   return {
     id: `${sourceId}-pins`,
     type: 'symbol',
@@ -25,8 +27,8 @@ export function buildPinLayer(sourceId: string): OverlayLayer {
       'text-font': [MAP_FONTS.regular],
       'text-size': HEIGHT_TEXT_SIZE,
       'text-offset': [
-        (waveIconWidth / 2 + 2) / HEIGHT_TEXT_SIZE,
-        -(tailHeight + headHeight / 2) / HEIGHT_TEXT_SIZE,
+        (PIN_SIZE.waveIconWidth / 2 + 2) / HEIGHT_TEXT_SIZE,
+        HEAD_OFFSET_Y / HEIGHT_TEXT_SIZE,
       ],
       'text-allow-overlap': true,
     },
@@ -69,11 +71,18 @@ export function buildClusterLayers(
   const filter: OverlayLayer['filter'] = ['has', 'point_count'];
   return [
     {
+      id: `${sourceId}-cluster-anchors`,
+      type: 'circle',
+      filter,
+      paint: { 'circle-radius': 3, 'circle-color': fillColor },
+    },
+    {
       id: `${sourceId}-clusters`,
       type: 'circle',
       filter,
       paint: {
-        'circle-radius': ['step', ['get', 'point_count'], 15, 10, 18, 100, 22],
+        'circle-radius': ['step', ['get', 'point_count'], 16, 10, 18, 100, 20],
+        'circle-translate': [0, HEAD_OFFSET_Y],
         'circle-color': fillColor,
         'circle-stroke-color': fillColor,
         'circle-stroke-opacity': 0.3,
@@ -87,7 +96,8 @@ export function buildClusterLayers(
       layout: {
         'text-field': ['to-string', ['get', 'point_count']],
         'text-font': [MAP_FONTS.regular],
-        'text-size': 15,
+        'text-size': COUNT_TEXT_SIZE,
+        'text-offset': [0, HEAD_OFFSET_Y / COUNT_TEXT_SIZE],
         'text-allow-overlap': true,
       },
       paint: { 'text-color': textColor, 'text-halo-color': textColor, 'text-halo-width': 0.25 },

@@ -19,7 +19,7 @@ import {
 const CLUSTERED_ID = 'reports';
 const UNCLUSTERED_ID = 'new-own-reports';
 
-/** Returns a clustered overlay, and one for the user's new and unsent reports, bottom first. */
+/** Returns a clustered overlay, and one for the user's new and unsent reports. */
 export function usePinOverlays(reports: DisplayedReport[]): MapOverlayProps[] {
   const colors = useColors();
   const themeName = useThemeName();
@@ -44,11 +44,21 @@ export function usePinOverlays(reports: DisplayedReport[]): MapOverlayProps[] {
       return buildPinFeatures(fadeByAge(selectedReports, now), { themeName, isStale, units });
     }
 
-    const level = 'report-level';
-    const cluster = PIN_CLUSTERING;
     return [
-      { id: CLUSTERED_ID, level, data: buildData(false), layers: clusteredLayers, cluster },
-      { id: UNCLUSTERED_ID, level, data: buildData(true), layers: unclusteredLayers },
+      {
+        id: CLUSTERED_ID,
+        level: 'report-level',
+        data: buildData(false),
+        layers: clusteredLayers,
+        cluster: PIN_CLUSTERING,
+      },
+      // The order of overlays within one level is undefined after the map reloads its style.
+      {
+        id: UNCLUSTERED_ID,
+        level: 'position-level',
+        data: buildData(true),
+        layers: unclusteredLayers,
+      },
     ];
   }, [clusteredLayers, isStale, now, reports, themeName, unclusteredLayers, units]);
 }

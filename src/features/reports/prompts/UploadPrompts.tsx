@@ -37,7 +37,7 @@ export function RefusalPrompt({ item }: { item: Refused<QueuedReport> }): ReactN
   return (
     <PromptStrip
       tone="warning"
-      title={`${REPORT_TYPE_LABELS[item.input.type]} report was not posted`}
+      title={`${REPORT_TYPE_LABELS[item.input.type]} report not posted`}
       message={item.refusalMessage}
     >
       <Button label="OK" variant="text" tone="warning" onPress={() => dismissRefusal(item.id)} />
