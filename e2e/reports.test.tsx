@@ -411,6 +411,17 @@ describe('the chart', () => {
     );
   });
 
+  test('moves to a submitted pin that is out of view', async () => {
+    const app = await openChart();
+    await app.touchMap('longPress', PIN_POSITION);
+
+    await pressControls(app, 'Debris', 'Submit');
+
+    await waitUntil(() =>
+      expect(app.getMapElement('map-camera').props.stop.center).toEqual(toCoordinate(PIN_POSITION)),
+    );
+  });
+
   test('reaches a pin that another pin covers', async () => {
     await postOtherReport({ note: 'Log' });
     await postOtherReport({ type: 'wildlife', note: 'Seals' });

@@ -51,8 +51,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     columnGap: 6,
+    // In the narrowest column of the chart, this keeps "Offline" on one line.
+    minWidth: 66,
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -4,12 +4,11 @@ import { MAX_ZOOM, type CameraTarget } from '@ui/map/mapProps';
 import { usePlatformComponents } from '@ui/platformComponents';
 import { router } from 'expo-router';
 import type { Feature } from 'geojson';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, type ReactNode } from 'react';
 
 import { useServices } from '../common/services';
 import { PinSprites } from './pins/PinSprites';
 import { usePinOverlays } from './pins/usePinOverlays';
-import { useRevealSubmissions } from './pins/useRevealSubmissions';
 import { useFilteredReports } from './reportHooks';
 
 const CLUSTER_ZOOM_STEP = 2;
@@ -24,7 +23,8 @@ export const ReportPins = memo(function ReportPins({ onMoveCamera }: ReportPinsP
   const { chart, reports } = useServices();
   const filteredReports = useFilteredReports();
   const overlays = usePinOverlays(filteredReports);
-  useRevealSubmissions(onMoveCamera);
+
+  useEffect(() => reports.subscribeToRevealingViews(onMoveCamera), [onMoveCamera, reports]);
 
   const handlePress = useCallback(
     (features: Feature[]) => {
