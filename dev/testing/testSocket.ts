@@ -88,7 +88,7 @@ export async function connectSocket(
 
 export function subscribeToPlan(
   server: { url: string },
-  user: ApiUser,
+  user: Pick<ApiUser, 'token'>,
   plan: { id: string },
 ): Promise<TestSocket> {
   return connectSocket(server, user, { type: 'subscribe_plan', planId: plan.id });

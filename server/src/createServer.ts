@@ -15,7 +15,7 @@ import { startMailQueue } from './mail/mailQueue';
 import { startMailWorker } from './mail/mailWorker';
 import { checkDeadlines } from './overdue/checkDeadlines';
 
-const DEADLINE_CHECK_INTERVAL_MS = 3 * SECOND_MS;
+const DEADLINE_CHECK_INTERVAL_MS = SECOND_MS;
 const DATABASE_STALL_TIMEOUT_MS = 30 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
 

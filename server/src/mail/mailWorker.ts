@@ -25,20 +25,28 @@ async function deliverMail(
 export function startMailWorker(infrastructure: Infrastructure): RecurringJob {
   const { mailQueue, logger } = infrastructure;
   const deliveries = new Set<Promise<unknown>>();
+  let isStopping = false;
 
-  const polling = startRecurringJob('Mail polling', POLL_INTERVAL_MS, logger, async () => {
-    const capacity = MAX_CONCURRENT_DELIVERY_COUNT - deliveries.size;
-    if (capacity === 0) return;
-    for (const job of await mailQueue.claimJobs(capacity)) {
-      const delivery: Promise<unknown> = deliverMail(infrastructure, job)
-        .catch((error) => logger.error({ error }, 'Mail job update failed; it retries on expiry'))
-        .finally(() => deliveries.delete(delivery));
-      deliveries.add(delivery);
+  function startDelivery(job: MailJob): void {
+    const delivery: Promise<unknown> = deliverMail(infrastructure, job)
+      .catch((error) => logger.error({ error }, 'Mail job update failed; it retries on expiry'))
+      .finally(() => deliveries.delete(delivery));
+    deliveries.add(delivery);
+  }
+
+  async function startDueDeliveries(): Promise<void> {
+    while (!isStopping) {
+      if (deliveries.size === MAX_CONCURRENT_DELIVERY_COUNT) await Promise.race(deliveries);
+      const jobs = await mailQueue.claimJobs(MAX_CONCURRENT_DELIVERY_COUNT - deliveries.size);
+      if (jobs.length === 0) return;
+      jobs.forEach(startDelivery);
     }
-  });
+  }
 
+  const polling = startRecurringJob('Mail polling', POLL_INTERVAL_MS, logger, startDueDeliveries);
   return {
     async stop() {
+      isStopping = true;
       await polling.stop();
       await Promise.all(deliveries);
     },
