@@ -9,7 +9,7 @@ import { findPlanRecord } from '../plans/planRecords';
 import { floatPlans } from '../plans/tables';
 import { sendAlert } from './notifyFollowers';
 
-const CONCURRENT_TRANSACTION_COUNT = 4;
+const CONCURRENT_TRANSACTION_COUNT = 8;
 
 function isAlertDue(now: number): SQL {
   return lt(floatPlans.alertDueAt, toIsoTime(now));

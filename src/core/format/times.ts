@@ -27,17 +27,26 @@ export function formatTimeInSentence(time: Time, now: number): string {
   return isToday ? formatClockTime(time) : format(time, "h:mm a 'on' EEE, MMM d");
 }
 
+/** Constructing a formatter takes far longer than using one. */
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 /** Formats for a reader in any time zone, for example `Sat, Jan 9, 6:30 PM PST`. */
 export function formatZonedTime(time: Time, timeZone: string): string {
-  return new Date(time).toLocaleString('en-US', {
-    weekday: 'short',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-    timeZone,
-  });
+  // Zone names ignore case, so this bounds the number of keys.
+  const key = timeZone.toLowerCase();
+  const formatter =
+    formattersByTimeZone.get(key) ??
+    new Intl.DateTimeFormat('en-US', {
+      weekday: 'short',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZoneName: 'short',
+      timeZone,
+    });
+  formattersByTimeZone.set(key, formatter);
+  return formatter.format(new Date(time));
 }
 
 /** Formats whole minutes, for example `45 min`, `2 h 5 min` or `3 d 4 h`. */
