@@ -15,7 +15,7 @@ import { ATTRIBUTION_HEIGHT } from './MapCaptions';
 const SIDE_BUTTON_HEIGHT = 56;
 const SIDE_COLUMN_HEIGHT = 3 * SIDE_BUTTON_HEIGHT + 2 * spacing.sm;
 
-/** The controls that float on the chart. The side buttons form a row when the map is short. */
+/** The controls that float on the chart. On a short map, the side buttons are a row of icons. */
 export function ChartControls(props: LocateButtonProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [isShort, setIsShort] = useState(false);
@@ -37,12 +37,12 @@ export function ChartControls(props: LocateButtonProps): ReactNode {
           </View>
           <View style={[styles.sideButtons, isShort && styles.row]}>
             <MapButton
-              isLabelVisible
+              isLabelVisible={!isShort}
               icon="vector-polyline"
               label="Routes"
               onPress={() => router.push('/routes')}
             />
-            <TripMapButtons />
+            <TripMapButtons isLabelVisible={!isShort} />
           </View>
         </View>
       </View>

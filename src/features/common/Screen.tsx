@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     padding: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: spacing.sm },
   largeTitle: { paddingLeft: spacing.md, paddingVertical: spacing.md },
   content: {
     gap: spacing.lg,

@@ -12,6 +12,7 @@ import { PlanOverlays } from '../chart/PlanOverlays';
 import { PositionMarker } from '../chart/PositionMarker';
 import { useServices } from '../common/services';
 import { useResource } from '../common/useResource';
+import { FixAgeChip } from './FixAgeChip';
 
 const MAP_HEIGHT = 280;
 const BOAT_ZOOM = 11;
@@ -46,6 +47,7 @@ export function BoatMap({ plan, now }: { plan: Plan; now: number }): ReactNode {
           />
         )}
       </ChartMap>
+      <FixAgeChip plan={plan} now={now} />
       {lastFix && (
         <MapButton
           icon="crosshairs-gps"
@@ -62,7 +64,9 @@ export function BoatMap({ plan, now }: { plan: Plan; now: number }): ReactNode {
 const styles = StyleSheet.create({
   map: {
     height: MAP_HEIGHT,
-    alignItems: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
     marginHorizontal: -spacing.lg,
     padding: spacing.sm,
   },

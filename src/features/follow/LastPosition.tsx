@@ -1,12 +1,10 @@
-import { describePoorAccuracy, getFixFreshness } from '@core/fixes/fixDescription';
+import { describePoorAccuracy } from '@core/fixes/fixDescription';
 import { formatBearing, formatPosition } from '@core/format/positions';
 import { formatSpeed } from '@core/format/quantities';
-import { formatAge } from '@core/format/times';
-import { isUnderway, type Plan } from '@core/plans/plan';
+import type { Plan } from '@core/plans/plan';
 import { DetailRow } from '@ui/components/DetailRow';
 import { IconButton } from '@ui/components/IconButton';
 import { Section } from '@ui/components/Section';
-import { StatusChip } from '@ui/components/StatusChip';
 import { showToast } from '@ui/components/toasts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,13 +13,6 @@ import { Text } from 'react-native-paper';
 import { useServices, useUnits } from '../common/services';
 import { showErrorToast } from '../common/useAsyncAction';
 
-const AGE_APPEARANCES = {
-  fresh: { tone: 'action', icon: 'map-marker-check-outline' },
-  stale: { tone: 'warning', icon: 'clock-alert-outline' },
-  lost: { tone: 'danger', icon: 'alert' },
-  ended: { tone: 'neutral', icon: 'anchor' },
-} as const;
-
 export function LastPosition({ plan, now }: { plan: Plan; now: number }): ReactNode {
   const { device } = useServices().adapters;
   const units = useUnits();
@@ -29,13 +20,11 @@ export function LastPosition({ plan, now }: { plan: Plan; now: number }): ReactN
   if (!fix) return null;
 
   const position = formatPosition(fix);
-  const appearance = AGE_APPEARANCES[isUnderway(plan) ? getFixFreshness(fix, now) : 'ended'];
   return (
     <Section title="Last position">
-      <StatusChip {...appearance} label={`Last fix ${formatAge(fix.recordedAt, now)}`} />
       <View style={styles.positionRow}>
         <Text selectable variant="titleLarge" style={styles.position}>
-          {position}
+          {position.replace(', ', '\n')}
         </Text>
         <IconButton
           icon="content-copy"

@@ -10,12 +10,12 @@ export function CreditsScreen(): ReactNode {
     <ScrollScreen title="Chart and data credits">
       <Text variant="bodyLarge">
         The chart is stored on your phone and works offline. It has no depths, buoys or marinas, and
-        is not for navigation.
+        is not for navigation. Its main licence is at openstreetmap.org/copyright.
       </Text>
       <Section title="Chart">
         <DetailRow
           label="Coast and inland water"
-          value="© OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright)"
+          value="© OpenStreetMap contributors, under the Open Database License"
         />
         <DetailRow
           label="Lakes and estuaries"

@@ -48,7 +48,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
           message="This phone is not sharing its position. Anything unsent is kept, and is sent when you sign in again."
         />
       )}
-      <Logo size={112} />
+      <Logo size={88} />
       <Text variant="headlineMedium">Someone ashore should know when you are due back.</Text>
       <MutedText variant="bodyLarge">
         File a float plan and share your position. If you are overdue, the people who follow you are

@@ -51,7 +51,7 @@ export function ActionNotices({ planId }: { planId?: string }): ReactNode {
         .map(({ id, action, refusalMessage }) => (
           <Notice
             key={id}
-            tone="danger"
+            tone="warning"
             icon="cloud-alert-outline"
             title={`${getActionLabel(action)} did not go through`}
             message={refusalMessage}

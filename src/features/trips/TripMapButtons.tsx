@@ -7,13 +7,17 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { useOwnPlans, useUnderwayPlan } from '../plans/useOwnPlans';
 import { useSharingStatus, useSharingSwitch } from './useSharing';
 
-function SharingSwitchButton({ plan }: { plan: Plan }): ReactNode {
+interface LabelProps {
+  isLabelVisible: boolean;
+}
+
+function SharingSwitchButton({ plan, ...props }: LabelProps & { plan: Plan }): ReactNode {
   const { isOn, toggleSharing } = useSharingSwitch(plan);
   const isLive = useSharingStatus(plan) === 'live';
   const colorWhenOn = isLive ? 'activeText' : 'warningText';
   return (
     <MapButton
-      isLabelVisible
+      {...props}
       role="switch"
       aria-checked={isOn}
       label="Share live"
@@ -24,12 +28,15 @@ function SharingSwitchButton({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
-function NoTripSharingButton({ onOpenPlan }: { onOpenPlan: () => void }): ReactNode {
+function NoTripSharingButton({
+  onOpenPlan,
+  ...props
+}: LabelProps & { onOpenPlan: () => void }): ReactNode {
   const [isExplaining, setIsExplaining] = useState(false);
   return (
     <>
       <MapButton
-        isLabelVisible
+        {...props}
         label="Share live"
         icon="access-point-off"
         onPress={() => setIsExplaining(true)}
@@ -50,7 +57,7 @@ function NoTripSharingButton({ onOpenPlan }: { onOpenPlan: () => void }): ReactN
 }
 
 /** The chart's Float plan and Share live buttons. */
-export function TripMapButtons(): ReactNode {
+export function TripMapButtons(props: LabelProps): ReactNode {
   const underwayPlan = useUnderwayPlan();
   const monitoredPlan = useOwnPlans().find(isMonitored);
   const openPlan = (): void =>
@@ -58,15 +65,15 @@ export function TripMapButtons(): ReactNode {
   return (
     <>
       <MapButton
-        isLabelVisible
+        {...props}
         label="Float plan"
         icon="clipboard-text-clock-outline"
         onPress={openPlan}
       />
       {underwayPlan ? (
-        <SharingSwitchButton plan={underwayPlan} />
+        <SharingSwitchButton {...props} plan={underwayPlan} />
       ) : (
-        <NoTripSharingButton onOpenPlan={openPlan} />
+        <NoTripSharingButton {...props} onOpenPlan={openPlan} />
       )}
     </>
   );

@@ -45,17 +45,13 @@ export function TripPanel(): ReactNode {
           <ReportOffer />
         )}
       </ScrollView>
-      {plan && (
-        <View style={styles.actions}>
-          <UnderwayActions plan={plan} />
-        </View>
-      )}
+      <View style={styles.actions}>{plan && <UnderwayActions plan={plan} />}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderTopWidth: 1 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  actions: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  actions: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -56,7 +56,7 @@ export function Sheet({
           ) : (
             <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
       </Modal>
     </Portal>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   title: { flex: 1 },
+  footer: { paddingTop: spacing.sm },
   list: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
