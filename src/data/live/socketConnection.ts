@@ -29,6 +29,8 @@ export function openSocketConnection(
 
   function close(): void {
     clearInterval(heartbeatTimer);
+    // Android ignores `close` while a socket is connecting, and opens it later.
+    socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
