@@ -1,5 +1,8 @@
 import type { DeviceAdapter } from '@data/adapters';
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
 import { getBatteryLevelAsync } from 'expo-battery';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
@@ -8,6 +11,9 @@ import { AppState, Linking, Share } from 'react-native';
 import { schedulePeriodicSync } from './backgroundTasks';
 import { pickFile } from './filePicker';
 import { systemSettings } from './notifications';
+
+// On iOS, NetInfo would request a Google URL every 5 to 60 s. The API client measures reachability.
+configureNetInfo({ reachabilityShouldRun: () => false });
 
 export const deviceAdapter: DeviceAdapter = {
   ...systemSettings,
