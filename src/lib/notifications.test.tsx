@@ -15,7 +15,9 @@ jest.mock('@notifee/react-native', () => {
   jest.requireActual('react-native').NativeModules.NotifeeApiModule = {
     addListener() {},
     removeListeners() {},
+    ANDROID_API_LEVEL: 34,
     createChannel: async () => {},
+    getChannel: jest.fn(async () => null),
     createTriggerNotification: jest.fn(async () => {}),
     getNotificationSettings: async () => ({
       authorizationStatus: 1,
@@ -51,4 +53,12 @@ test("a boat's name is escaped only where the text is HTML", async () => {
 
 test('the tap that launched the app reaches the first subscriber', async () => {
   expect(await new Promise(createNotificationAdapter().subscribeToTaps)).toBe('/plans/1');
+});
+
+test('a blocked channel, which only Android has, means that notifications are not allowed', async () => {
+  NativeModules.NotifeeApiModule.getChannel.mockResolvedValueOnce({ blocked: true });
+
+  const { areNotificationsAllowed } = await createNotificationAdapter().getPermissions();
+
+  expect(areNotificationsAllowed).toBe(Platform.select({ ios: true, android: false }));
 });

@@ -14,6 +14,8 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
+const CHANNEL_ID = 'trips';
+
 /** Android renders a notification's text as HTML. */
 function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
@@ -25,9 +27,8 @@ async function buildNotification({
   body,
   path,
 }: LocalNotification): Promise<Notification> {
-  const channelId = 'trips';
   await notifee.createChannel({
-    id: channelId,
+    id: CHANNEL_ID,
     name: 'Trip alerts and reminders',
     importance: AndroidImportance.HIGH,
     sound: 'default',
@@ -38,7 +39,7 @@ async function buildNotification({
     body: escapeText(body),
     data: { path },
     android: {
-      channelId,
+      channelId: CHANNEL_ID,
       smallIcon: 'notification_icon',
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
@@ -49,8 +50,11 @@ async function buildNotification({
 
 async function getPermissions(): ReturnType<NotificationAdapter['getPermissions']> {
   const { authorizationStatus, android } = await notifee.getNotificationSettings();
+  // Android lets the user block a channel while the app stays authorized.
+  const channel = await notifee.getChannel(CHANNEL_ID);
   return {
-    areNotificationsAllowed: authorizationStatus >= AuthorizationStatus.AUTHORIZED,
+    areNotificationsAllowed:
+      authorizationStatus >= AuthorizationStatus.AUTHORIZED && !channel?.blocked,
     areExactAlarmsAllowed: android.alarm !== AndroidNotificationSetting.DISABLED,
   };
 }
