@@ -137,3 +137,28 @@ test('a phone in the background stops its task when an upload says that the trip
 
   expect(trip.phone.location.isTaskRunning).toBe(false);
 });
+
+describe('with location services off', () => {
+  async function openAppWithoutServices() {
+    const { phone } = await harness.fileTrip();
+    phone.location.permission.scope = 'services_off';
+    return { phone, services: await harness.openApp(phone) };
+  }
+
+  test("the readiness fix opens the system's location settings", async () => {
+    const { phone, services } = await openAppWithoutServices();
+
+    await services.trips.resolveProblem('location_off');
+
+    expect(phone.device.openedSettings).toEqual(['location']);
+  });
+
+  test('turning them on in Quick Settings updates the phone settings', async () => {
+    const { phone, services } = await openAppWithoutServices();
+
+    phone.location.permission.scope = 'always';
+    phone.device.emitFocus();
+
+    await waitUntil(() => expect(services.phoneSettings.getState().location.scope).toBe('always'));
+  });
+});

@@ -10,12 +10,14 @@ export interface FakeDevice extends DeviceAdapter {
   openedUrls: string[];
   openedSettings: string[];
   setForeground(isForeground: boolean): void;
+  emitFocus(): void;
   /** Changes only what the device reports. `FakeNetwork` controls what requests do. */
   setNetworkConnected(isConnected: boolean): void;
 }
 
 export function createFakeDevice(): FakeDevice {
   const foregroundChanges = createEmitter<boolean>();
+  const focusEvents = createEmitter();
   const networkChanges = createEmitter<boolean>();
   const state = { isForeground: true, isConnected: true };
   const device: FakeDevice = {
@@ -29,12 +31,14 @@ export function createFakeDevice(): FakeDevice {
       state.isForeground = isForeground;
       foregroundChanges.emit(isForeground);
     },
+    emitFocus: focusEvents.emit,
     setNetworkConnected(isConnected) {
       state.isConnected = isConnected;
       networkChanges.emit(isConnected);
     },
     isForeground: () => state.isForeground,
     subscribeToForeground: foregroundChanges.subscribe,
+    subscribeToFocus: focusEvents.subscribe,
     subscribeToNetwork(onChange) {
       onChange(state.isConnected);
       return networkChanges.subscribe(onChange);

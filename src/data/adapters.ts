@@ -45,10 +45,12 @@ export interface NotificationAdapter {
 export interface DeviceAdapter {
   isForeground(): boolean;
   subscribeToForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
+  /** Reports the closing of Android's Quick Settings, during which the app stays in the foreground. */
+  subscribeToFocus(onFocus: () => void): Unsubscribe;
   subscribeToNetwork(onChange: (isConnected: boolean) => void): Unsubscribe;
   getBatteryPct(): Promise<number | null>;
   isBatteryOptimized(): Promise<boolean>;
-  openSettings(page: 'app' | 'alarms' | 'battery'): Promise<void>;
+  openSettings(page: 'app' | 'location' | 'alarms' | 'battery'): Promise<void>;
   /** Asks the operating system to run `BackgroundTasks.runPeriodicSync` while the app is closed. */
   schedulePeriodicSync(): Promise<void>;
   createUuid(): string;

@@ -6,7 +6,7 @@ import {
 import { getBatteryLevelAsync } from 'expo-battery';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
-import { AppState, Linking, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 
 import { schedulePeriodicSync } from './backgroundTasks';
 import { pickFile } from './filePicker';
@@ -24,6 +24,11 @@ export const deviceAdapter: DeviceAdapter = {
       onChange(state !== 'background'),
     );
     return () => subscription.remove();
+  },
+  subscribeToFocus(onFocus) {
+    const subscription =
+      Platform.OS === 'android' ? AppState.addEventListener('focus', onFocus) : undefined;
+    return () => subscription?.remove();
   },
   subscribeToNetwork: (onChange) =>
     addNetworkListener(({ isConnected }) => onChange(isConnected !== false)),

@@ -7,6 +7,7 @@ jest.mock('expo-location', () => ({
   Accuracy: {},
   ActivityType: {},
   startLocationUpdatesAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
 }));
@@ -32,4 +33,12 @@ test('"While Using" with reduced accuracy is an imprecise foreground permission'
   Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await locationAdapter.getPermission()).toEqual({ scope: 'foreground', isPrecise: false });
+});
+
+test('a granted permission has the scope services_off while location services are off', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect((await locationAdapter.getPermission()).scope).toBe('services_off');
 });

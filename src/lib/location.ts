@@ -42,6 +42,7 @@ export function toLocationReading({ coords, timestamp }: Location.LocationObject
 async function getPermission(): Promise<LocationPermission> {
   const { granted, status, ios, android } = await Location.getForegroundPermissionsAsync();
   const isPrecise = ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse';
+  if (!(await Location.hasServicesEnabledAsync())) return { scope: 'services_off', isPrecise };
   if (!granted) return { scope: status === 'undetermined' ? 'undetermined' : 'denied', isPrecise };
   const background = await Location.getBackgroundPermissionsAsync();
   return { scope: background.granted ? 'always' : 'foreground', isPrecise };

@@ -116,11 +116,15 @@ export function createNotificationAdapter(): NotificationAdapter {
   };
 }
 
-/** The system settings that Notifee reads and opens. */
+/** These are here because they need Notifee, which only this file imports. */
 export const systemSettings: Pick<DeviceAdapter, 'isBatteryOptimized' | 'openSettings'> = {
   isBatteryOptimized: () => notifee.isBatteryOptimizationEnabled(),
   openSettings(page) {
     if (page === 'alarms') return notifee.openAlarmPermissionSettings();
-    return page === 'battery' ? notifee.openBatteryOptimizationSettings() : Linking.openSettings();
+    if (page === 'battery') return notifee.openBatteryOptimizationSettings();
+    // iOS lets an app open only its own page.
+    return page === 'location' && Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings();
   },
 };

@@ -74,6 +74,7 @@ export function createAppServices(adapters: Adapters): AppServices {
         connection.start(),
         // Permissions can change while the user is in the system's settings.
         watchValue(connection, (state) => state.isForeground, phoneSettings.refreshSettings),
+        adapters.device.subscribeToFocus(phoneSettings.refreshSettings),
         adapters.notifications.subscribeToTaps((path) => pendingPath.setState(path)),
         runUserServices(session),
       );

@@ -13,7 +13,8 @@ export interface LocationReading extends Position {
 }
 
 export interface LocationPermission {
-  scope: 'undetermined' | 'denied' | 'foreground' | 'always';
+  /** `services_off`: location is off for the whole phone, whatever the app was granted. */
+  scope: 'services_off' | 'undetermined' | 'denied' | 'foreground' | 'always';
   isPrecise: boolean;
 }
 

@@ -60,3 +60,14 @@ test('a task that delivers nothing is restarted once', async () => {
 
   expect(location.calls).toEqual(['startTask', 'startTask']);
 });
+
+test('turning location services off and on starts the task again without stopping it', async () => {
+  const { task, location } = createTask();
+
+  for (const scope of ['always', 'services_off', 'always']) {
+    location.permission.scope = scope;
+    await task.syncTask();
+  }
+
+  expect(location.calls).toEqual(['startTask', 'startTask']);
+});

@@ -26,16 +26,23 @@ export function createLocationTask(
   // process starts the task once. Further starts make failures more frequent.
   let isStartRequired = true;
 
-  async function stopTask(nextStatus: LocationTaskStatus): Promise<void> {
-    if (await location.isTaskRegistered()) await location.stopTask();
+  function resetState(nextStatus: LocationTaskStatus): void {
     lastActivityAt = null;
     isStartRequired = true;
     status.setState(nextStatus);
   }
 
+  async function stopTask(nextStatus: LocationTaskStatus): Promise<void> {
+    if (await location.isTaskRegistered()) await location.stopTask();
+    resetState(nextStatus);
+  }
+
   const syncTask = coalesceRuns(async () => {
     if (!isNeeded()) return stopTask('stopped');
-    if ((await location.getPermission()).scope !== 'always') return stopTask('no_permission');
+    const { scope } = await location.getPermission();
+    // A running task resumes with the services. On Android, one started without them never delivers.
+    if (scope === 'services_off') return resetState('no_permission');
+    if (scope !== 'always') return stopTask('no_permission');
 
     lastActivityAt ??= phoneClock.getTime();
     const isSilent = phoneClock.getTime() - lastActivityAt > MAX_LIVE_AGE_MS;

@@ -16,7 +16,7 @@ export interface LocateButtonProps {
 
 /** Centres the chart on the user. It also makes the first request for location permission. */
 export function LocateButton({ isFollowing, onFollow }: LocateButtonProps): ReactNode {
-  const { adapters, phoneSettings, position } = useServices();
+  const { phoneSettings, position, trips } = useServices();
   const isAllowed = useStore(phoneSettings, hasLocationPermission);
   const isUndetermined = useStore(
     phoneSettings,
@@ -52,7 +52,7 @@ export function LocateButton({ isFollowing, onFollow }: LocateButtonProps): Reac
           confirmLabel="Open phone settings"
           dismissLabel="Not now"
           tone="action"
-          onConfirm={() => adapters.device.openSettings('app')}
+          onConfirm={() => trips.resolveProblem('location_off')}
           onDismiss={() => setIsExplaining(false)}
         />
       )}

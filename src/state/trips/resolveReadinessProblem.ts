@@ -8,10 +8,11 @@ export async function resolveReadinessProblem(
   problem: ReadinessProblem,
 ): Promise<void> {
   switch (problem) {
-    case 'location_off':
-      if (phoneSettings.getState()?.location.scope !== 'undetermined')
-        return device.openSettings('app');
-      return phoneSettings.requestForegroundLocation();
+    case 'location_off': {
+      const scope = phoneSettings.getState()?.location.scope;
+      if (scope === 'undetermined') return phoneSettings.requestForegroundLocation();
+      return device.openSettings(scope === 'services_off' ? 'location' : 'app');
+    }
     // Android 11 and later accept the background request only after the foreground grant.
     case 'foreground_only':
       if (preferences.getState().hasRequestedBackgroundLocation) return device.openSettings('app');
