@@ -1,22 +1,22 @@
 import { LOST_FIX_AGE_MS } from '../fixes/fixDescription';
-import { formatClockTime } from '../format/times';
+import { formatTimeInSentence } from '../format/times';
 import type { Reminder } from '../notifications/localNotification';
 import { getDeadline, type FiledPlan } from '../plans/plan';
 import type { TripAction } from '../plans/planActions';
 import { MINUTE_MS } from '../time/time';
 import type { Recording } from './recording';
-import { formatActionLabels } from './unsentActions';
+import { changesDeadline, describeUnfollowedDeadline, formatActionLabels } from './unsentActions';
 
 export const SKIPPER_REMINDER_PREFIX = 'skipper:';
 
-function describeNextStep(plan: FiledPlan, unsentActions: TripAction[]): string {
-  const alert = `your followers will be alerted at ${formatClockTime(getDeadline(plan))}`;
-  if (unsentActions.length > 0) {
-    return `Not sent yet: ${formatActionLabels(unsentActions)}. Unless you get signal, ${alert}.`;
-  }
-  return plan.status === 'filed'
-    ? `The trip was not started. If you stayed ashore, cancel the plan, or ${alert}.`
-    : `End the trip or extend the ETA, or ${alert}.`;
+function describeNextStep(plan: FiledPlan, unsentActions: TripAction[], now: number): string {
+  if (plan.followerCount === 0) return describeUnfollowedDeadline(plan, now);
+  const alert = `your followers will be alerted at ${formatTimeInSentence(getDeadline(plan), now)}`;
+  if (unsentActions.some(changesDeadline)) return `Unless you get signal, ${alert}.`;
+  const isStarted = plan.status !== 'filed' || unsentActions.some(({ type }) => type === 'start');
+  return isStarted
+    ? `End the trip or extend the ETA, or ${alert}.`
+    : `The trip was not started. If you stayed ashore, cancel the plan, or ${alert}.`;
 }
 
 /** Lists the reminders for the ETA and deadline that the server last acknowledged. */
@@ -24,22 +24,26 @@ export function listDeadlineReminders(
   acknowledgedPlan: FiledPlan,
   unsentActions: TripAction[],
 ): Reminder[] {
-  const { id, boat } = acknowledgedPlan;
+  const { id, boat, followerCount } = acknowledgedPlan;
   const eta = Date.parse(acknowledgedPlan.eta);
-  const body = describeNextStep(acknowledgedPlan, unsentActions);
+  const unsentNotice =
+    unsentActions.length > 0 ? `Not sent yet: ${formatActionLabels(unsentActions)}. ` : '';
   return [
     { name: 'before-eta', time: eta - 15 * MINUTE_MS, title: `${boat.name} is due back in 15 min` },
     { name: 'eta', time: eta, title: `${boat.name} is due back now` },
     {
       name: 'before-alert',
       time: getDeadline(acknowledgedPlan) - 10 * MINUTE_MS,
-      title: 'Your followers will be alerted in 10 min',
+      title:
+        followerCount > 0
+          ? 'Your followers will be alerted in 10 min'
+          : `${boat.name} will be overdue in 10 min`,
     },
   ].map(({ name, time, title }) => ({
     id: `${SKIPPER_REMINDER_PREFIX}${id}:${name}`,
     time,
     title,
-    body,
+    body: unsentNotice + describeNextStep(acknowledgedPlan, unsentActions, time),
     path: `/plans/${id}`,
   }));
 }

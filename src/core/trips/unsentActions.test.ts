@@ -4,7 +4,7 @@ import { describeUnsentConsequence, prepareAction, projectPlan } from './unsentA
 
 const NOW = Date.parse('2027-01-09T18:00:00Z');
 const START = { type: 'start', isSharing: true };
-const plan = buildPlan();
+const plan = buildPlan({ followerCount: 1 });
 const queueActions = (...actions) => actions.map((action) => ({ planId: plan.id, action }));
 
 test('queued actions apply in order', () => {
@@ -34,4 +34,10 @@ test('an End trip that is unsent after the deadline says to reach the followers'
   expect(
     describeUnsentConsequence(plan, [{ type: 'end' }], Date.parse('2027-01-10T01:00:00Z')),
   ).toContain('Reach them another way');
+});
+
+test('an unsent extension promises no alert when nobody follows', () => {
+  expect(
+    describeUnsentConsequence({ ...plan, followerCount: 0 }, [{ type: 'extend' }], NOW),
+  ).toContain('Nobody was following');
 });

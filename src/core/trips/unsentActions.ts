@@ -1,5 +1,12 @@
 import { formatTimeInSentence } from '../format/times';
-import { getDeadline, isMonitored, isUnderway, wasFiled, type Plan } from '../plans/plan';
+import {
+  getDeadline,
+  isMonitored,
+  isUnderway,
+  wasFiled,
+  type FiledPlan,
+  type Plan,
+} from '../plans/plan';
 import { applyPlanAction, createTripUnderwayError, type TripAction } from '../plans/planActions';
 import { toIsoTime } from '../time/time';
 import { RuleError } from '../validation/RuleError';
@@ -65,8 +72,14 @@ export function formatActionLabels(actions: TripAction[]): string {
   return [...new Set(actions.map(getActionLabel))].join(', ');
 }
 
-function changesDeadline(action: TripAction): boolean {
+export function changesDeadline(action: TripAction): boolean {
   return action.type === 'start' ? Boolean(action.eta) : action.type !== 'set_sharing';
+}
+
+/** Describes the deadline of a stored plan without followers. Someone may have joined since. */
+export function describeUnfollowedDeadline(plan: FiledPlan, now: number): string {
+  const time = formatTimeInSentence(getDeadline(plan), now);
+  return `Nobody was following when last checked, so the alert due at ${time} may reach nobody.`;
 }
 
 /** States what followers see, or will be told, while `actions` have not reached the server. */
@@ -81,6 +94,8 @@ export function describeUnsentConsequence(
   if (!actions.some(changesDeadline)) {
     return 'Your followers will not see this change until you get signal.';
   }
+  if (acknowledgedPlan.followerCount === 0)
+    return describeUnfollowedDeadline(acknowledgedPlan, now);
   const deadline = getDeadline(acknowledgedPlan);
   const time = formatTimeInSentence(deadline, now);
   return now > deadline
