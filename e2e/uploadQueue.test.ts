@@ -150,6 +150,18 @@ describe('trip actions', () => {
     expect((await trip.readServerPlan()).status).toBe('completed');
   });
 
+  test('the retry delay applies when it cannot be stored', async () => {
+    const trip = await harness.startTrip();
+    trip.phone.network.setMode('lost_responses');
+    await trip.performAction({ type: 'end' });
+    trip.phone.storage.shouldFail = (operation) => operation === 'write';
+    harness.server.clock.advanceTime(MINUTE_MS);
+
+    for (let count = 0; count < 3; count++) await trip.services.queue.flushDueItems();
+
+    expect(listPostedPaths(trip)).toEqual(['start', 'end', 'end']);
+  });
+
   test('a refusal survives a restart', async () => {
     const trip = await harness.startTrip();
     await trip.skipper.http.post(`/plans/${trip.plan.id}/end`);

@@ -1,4 +1,5 @@
 import { SECOND_MS, type Clock } from '@core/time/time';
+import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '../api/ApiError';
 import type { JsonStorage } from '../storage/jsonStorage';
@@ -42,7 +43,13 @@ export function createUploader({
   maxRetryDelayMs,
   uploadNextItem,
 }: UploaderOptions): Uploader {
-  const retry = createPersistentStore<RetryState | null>(storage, `queue/retry/${kind}`, null);
+  const storedRetry = createPersistentStore<RetryState | null>(
+    storage,
+    `queue/retry/${kind}`,
+    null,
+  );
+  const retry = createStore<RetryState | null>(() => null);
+  storedRetry.subscribe((state) => retry.setState(state, true));
   let shouldSkipDelay = false;
 
   function isAttemptDue(): boolean {
@@ -51,22 +58,26 @@ export function createUploader({
     return shouldSkipDelay || remainingMs <= 0 || remainingMs > maxRetryDelayMs;
   }
 
+  /** Changes memory first, so that the retry delay also applies when storage is full. */
+  function setRetry(state: RetryState | null): Promise<void> {
+    retry.setState(state, true);
+    return storedRetry.updateState(() => state);
+  }
+
   function scheduleRetry(error: unknown): Promise<void> {
-    return retry.updateState((state) => {
-      const failureCount = state?.failureCount ?? 0;
-      const delayMs = Math.min(maxRetryDelayMs, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
-      return {
-        failureCount: failureCount + 1,
-        nextAttemptAt: phoneClock.getTime() + delayMs,
-        serverMessage: error instanceof ApiError && error.status !== null ? error.message : null,
-      };
+    const failureCount = retry.getState()?.failureCount ?? 0;
+    const delayMs = Math.min(maxRetryDelayMs, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
+    return setRetry({
+      failureCount: failureCount + 1,
+      nextAttemptAt: phoneClock.getTime() + delayMs,
+      serverMessage: error instanceof ApiError && error.status !== null ? error.message : null,
     });
   }
 
   return {
     retry,
     flushItems: coalesceRuns(async () => {
-      await retry.loadState();
+      await storedRetry.loadState();
       if (!isAttemptDue()) return;
       shouldSkipDelay = false;
       try {
@@ -75,7 +86,7 @@ export function createUploader({
         logFailure(error);
         return scheduleRetry(error);
       }
-      await retry.updateState(() => null);
+      await setRetry(null);
     }),
     skipRetryDelay() {
       shouldSkipDelay = true;
