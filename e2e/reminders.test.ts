@@ -125,6 +125,22 @@ describe('a follower whose app is closed', () => {
     ]);
   });
 
+  test('is not shown an alert whose response arrives after sign-out', async () => {
+    const { trip, phone } = await followTrip();
+    await passDeadline(harness.server, trip.plan);
+    const { api, follow } = await phone.restoreUserServices();
+    const { sendRequest } = api;
+    api.sendRequest = async (request) => {
+      const result = await sendRequest(request);
+      if (request.path === '/notifications') await phone.services.session.signOut();
+      return result;
+    };
+
+    await follow.syncInBackground();
+
+    expect(listDisplayedTitles(phone)).toEqual([]);
+  });
+
   test('has the reminder rescheduled after an extension', async () => {
     const { trip, phone, runPeriodicSync } = await followTrip();
     await trip.performAction({

@@ -16,6 +16,8 @@ interface NotificationInboxOptions {
   api: ApiClient;
   storage: JsonStorage;
   notifications: NotificationAdapter;
+  /** Nothing is shown after this aborts. */
+  signal: AbortSignal;
   areNotificationsEnabled: () => boolean;
 }
 
@@ -24,6 +26,7 @@ export function createNotificationInbox({
   api,
   storage,
   notifications,
+  signal,
   areNotificationsEnabled,
 }: NotificationInboxOptions): () => Promise<void> {
   const lastShownId = createPersistentStore<number | null>(storage, 'lastNotificationId', null);
@@ -34,7 +37,7 @@ export function createNotificationInbox({
     if (kind !== 'resolved') await notifications.cancelReminder(getAlertId(planId));
     await notifications.dismissNotification(getAlertId(planId));
     await notifications.dismissNotification(getAllClearId(planId));
-    if (areNotificationsEnabled())
+    if (areNotificationsEnabled() && !signal.aborted)
       await notifications.showNotification(toLocalNotification(notification));
   }
 

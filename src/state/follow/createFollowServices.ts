@@ -42,6 +42,7 @@ export function createFollowServices(context: UserContext): FollowServices {
     api,
     storage,
     notifications,
+    signal: context.signal,
     areNotificationsEnabled,
   });
 
