@@ -63,6 +63,32 @@ describe('the skipper', () => {
     ]);
   });
 
+  test('has the notification of stopped fixes dismissed when they resume', async () => {
+    const trip = await harness.startTrip();
+    harness.server.clock.advanceTime(15 * MINUTE_MS);
+    trip.phone.notifications.showDueReminders();
+    expect(listDisplayedTitles(trip.phone)).toEqual(['Your position is not being shared']);
+
+    await trip.recordMinutes(1);
+
+    expect(listDisplayedTitles(trip.phone)).toEqual([]);
+  });
+
+  test('has a "Not sent yet" reminder dismissed when a headless launch sends End trip', async () => {
+    const trip = await harness.startTrip();
+    trip.phone.setAirplaneMode(true);
+    await trip.performAction({ type: 'end' });
+    harness.server.clock.advanceTime(4 * HOUR_MS);
+    trip.phone.notifications.showDueReminders();
+    expect(listDisplayedTitles(trip.phone)).toContain('Petrel is due back now');
+    trip.phone.relaunchApp();
+
+    trip.phone.setAirplaneMode(false);
+    await trip.recordMinutes(1);
+
+    expect(listDisplayedTitles(trip.phone)).toEqual([]);
+  });
+
   test('has no reminders after End trip is acknowledged', async () => {
     const trip = await harness.startTrip();
     await harness.openApp(trip.phone);

@@ -41,6 +41,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       displayed.set(notification.id, notification);
       notifications.history.push(notification);
     },
+    listDisplayedIds: async () => [...displayed.keys()],
     dismissNotification: async (id) => void displayed.delete(id),
     async removeAllNotifications() {
       scheduled.clear();

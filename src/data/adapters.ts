@@ -29,6 +29,7 @@ export interface NotificationAdapter {
   getPermissions(): Promise<{ areNotificationsAllowed: boolean; areExactAlarmsAllowed: boolean }>;
   requestPermission(): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
+  listDisplayedIds(): Promise<string[]>;
   /** Leaves a scheduled reminder with the same id. */
   dismissNotification(id: string): Promise<void>;
   /** Removes every displayed notification and scheduled reminder. */

@@ -85,6 +85,8 @@ export function createNotificationAdapter(): NotificationAdapter {
     async showNotification(notification) {
       await notifee.displayNotification(await buildNotification(notification));
     },
+    listDisplayedIds: async () =>
+      (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
     dismissNotification: (id) => notifee.cancelDisplayedNotification(id),
     removeAllNotifications: () => notifee.cancelAllNotifications(),
     async scheduleReminder(reminder) {

@@ -1,8 +1,12 @@
 import type { Reminder } from '@core/notifications/localNotification';
+import { MINUTE_MS } from '@core/time/time';
 
 import type { Adapters } from '../adapters';
 import type { ServerClock } from '../api/serverClock';
 import { coalesceRuns } from '../tasks';
+
+/** iOS truncates a trigger to whole seconds, and the clock offset can change after a delivery. */
+const EARLY_DELIVERY_TOLERANCE_MS = MINUTE_MS;
 
 export interface ReminderScheduler {
   /** Makes the scheduled reminders match `listReminders`, if its result has changed. Never rejects. */
@@ -18,6 +22,8 @@ interface ReminderSchedulerOptions {
   signal: AbortSignal;
   /** The scheduler manages only the reminders whose ids start with this. */
   idPrefix: string;
+  /** Dismisses a displayed reminder that is postponed or no longer expected. */
+  shouldDismissObsolete?: boolean;
   /** Lists the expected reminders, with times on the server's clock. */
   listReminders: () => Promise<Reminder[]>;
 }
@@ -27,10 +33,21 @@ export function createReminderScheduler({
   clock,
   signal,
   idPrefix,
+  shouldDismissObsolete = false,
   listReminders,
 }: ReminderSchedulerOptions): ReminderScheduler {
   const { notifications, phoneClock } = adapters;
   let scheduledJson: string | null = null;
+
+  async function dismissObsoleteReminders(reminders: Reminder[]): Promise<void> {
+    for (const id of await notifications.listDisplayedIds()) {
+      const isDue = reminders.some(
+        (reminder) =>
+          reminder.id === id && reminder.time <= phoneClock.getTime() + EARLY_DELIVERY_TOLERANCE_MS,
+      );
+      if (id.startsWith(idPrefix) && !isDue) await notifications.dismissNotification(id);
+    }
+  }
 
   const syncReminders = coalesceRuns(async () => {
     const reminders = (await listReminders()).map((reminder) => ({
@@ -52,6 +69,7 @@ export function createReminderScheduler({
       if (reminder.time > phoneClock.getTime() && !signal.aborted)
         await notifications.scheduleReminder(reminder);
     }
+    if (shouldDismissObsolete) await dismissObsoleteReminders(reminders);
     scheduledJson = json;
   });
 

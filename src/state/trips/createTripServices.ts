@@ -65,6 +65,7 @@ export function createTripServices(context: UserContext): TripServices {
   const reminders = createReminderScheduler({
     ...context,
     idPrefix: SKIPPER_REMINDER_PREFIX,
+    shouldDismissObsolete: true,
     listReminders,
   });
 
