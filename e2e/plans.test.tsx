@@ -179,6 +179,26 @@ describe('the plan screen', () => {
     expect(await app.findText('Filed, not started')).toBeOnTheScreen();
   });
 
+  test('asks for notification permission at File, which schedules the reminders', async () => {
+    const app = await openPlan(await createSkipperWithDraft());
+    const { permissions } = app.phone.notifications;
+    permissions.areNotificationsAllowed = false;
+
+    await app.pressControl('File');
+
+    await waitUntil(() => expect(permissions.areNotificationsAllowed).toBe(true));
+  });
+
+  test('says that a filed plan has no reminders while notifications are off', async () => {
+    const { phone } = await harness.fileTrip();
+    phone.notifications.permissions.areNotificationsAllowed = false;
+    const app = renderApp(phone);
+
+    for (const name of ['Plans tab', /^Petrel/]) await app.pressControl(name);
+
+    expect(await app.findText('Notifications are off')).toBeOnTheScreen();
+  });
+
   test('shares text that ends with the follow link', async () => {
     const { skipper, plan } = await harness.fileTrip();
     const app = await openPlan(skipper);

@@ -14,6 +14,7 @@ import { useNow } from '../common/useNow';
 import { ActionNotices } from '../trips/ActionNotices';
 import { DeadlineNotice } from '../trips/DeadlineNotice';
 import { LiveShareSection } from '../trips/LiveShareSection';
+import { ReadinessNotices } from '../trips/ReadinessNotices';
 import { ReportOffer } from '../trips/ReportOffer';
 import { getOwnPlanAppearance } from './phaseAppearance';
 import { PrimaryPlanActions, SecondaryPlanActions } from './PlanActions';
@@ -35,6 +36,7 @@ function PlanDetail({ acknowledgedPlan }: { acknowledgedPlan: Plan }): ReactNode
       <ActionNotices planId={plan.id} />
       {wasFiled(plan) && <DeadlineNotice plan={plan} />}
       {!hasUnsentActions && <StaleDataNotice resource={ownPlans} />}
+      {isMonitored(plan) && <ReadinessNotices only={['notifications_off']} />}
       {plan.status === 'completed' && <ReportOffer />}
       {wasFiled(plan) && isUnderway(plan) && <LiveShareSection plan={plan} />}
       {wasFiled(plan) && isMonitored(plan) && <ShareSection plan={plan} />}

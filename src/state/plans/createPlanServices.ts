@@ -26,6 +26,7 @@ export function createPlanServices({
   clock,
   live,
   ownPlans,
+  phoneSettings,
   planGeometries,
 }: UserContext): PlanServices {
   function createRecords<Item extends Identified, Input extends object>(
@@ -57,7 +58,11 @@ export function createPlanServices({
     boats,
     crew,
     savePlan: planRecords.saveRecord,
-    filePlan: (planId) => postPlanCommand(planId, 'file'),
+    async filePlan(planId) {
+      await postPlanCommand(planId, 'file');
+      // The reminders start now, and a skipper who stays ashore never reaches Start trip.
+      phoneSettings.requestNotifications().catch(logFailure);
+    },
     async revokeShareCode(planId, shouldUnlinkCrew) {
       await postPlanCommand(planId, 'revoke-code', { shouldUnlinkCrew });
       if (shouldUnlinkCrew) await crew.refreshData();
