@@ -253,6 +253,21 @@ describe('the underway panel', () => {
     await waitForServerPlan(trip, { status: 'completed' });
   });
 
+  test('does not promise the deadline of an unsent extension', async () => {
+    const trip = await harness.startTrip();
+    trip.phone.setAirplaneMode(true);
+    await trip.performAction({
+      type: 'extend',
+      eta: toIsoTime(Date.parse(trip.plan.eta) + HOUR_MS),
+    });
+    harness.server.clock.advanceTime(5.5 * HOUR_MS);
+
+    const app = renderApp(trip.phone);
+
+    await app.findText('You are past your ETA');
+    expect(app.view.queryAllByText(/will be alerted at/)).toHaveLength(0);
+  });
+
   test('says to keep the app open when the task cannot send an action', async () => {
     const trip = await harness.startTrip();
     trip.phone.location.permission.scope = 'foreground';
