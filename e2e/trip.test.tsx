@@ -308,3 +308,14 @@ test('a tap on a reminder opens the plan', async () => {
 
   expect(await app.findText('Live position')).toBeOnTheScreen();
 });
+
+test('a sheet does not cover the screen that a notification opens', async () => {
+  const { trip, app } = await renderUnderwayChart();
+  await app.pressControl('End trip');
+  await app.findText('End this trip?');
+
+  trip.phone.notifications.tapNotification([...trip.phone.notifications.scheduled.values()][0]);
+
+  await app.waitForRemoval('End this trip?');
+  expect(await app.findText('Live position')).toBeOnTheScreen();
+});

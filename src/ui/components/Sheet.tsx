@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
@@ -30,6 +31,8 @@ export function Sheet({
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
   const size = hasList ? { height: maxHeight * 0.88 } : { maxHeight };
   useEffect(() => Keyboard.dismiss(), []);
+  // A portal is above every screen, including one that a notification or a link has opened.
+  if (!useIsFocused()) return null;
   return (
     <Portal>
       <Modal
