@@ -215,6 +215,17 @@ describe('an overdue boat', () => {
     expect(app.view.queryByText('Call the skipper')).toBeNull();
   });
 
+  test('keeps the script on screen while the follower leaves the app to call', async () => {
+    const trip = await harness.startTrip();
+    await passDeadline();
+    const app = await openFollowedPlan(trip);
+
+    app.phone.device.setForeground(false);
+
+    await app.findText(/^Checking/);
+    expect(app.view.queryByText('Report to read out')).toBeOnTheScreen();
+  });
+
   test('has rescue steps that open from the cache after a launch without signal', async () => {
     const trip = await harness.startTrip();
     const phone = await harness.createPhone(trip.follower);

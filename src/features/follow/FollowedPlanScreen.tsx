@@ -35,7 +35,7 @@ function StatusNotice({
   check: PlanCheck;
   now: number;
 }): ReactNode {
-  if (check === 'checking')
+  if (check === 'checking' || check === 'rechecking')
     return <Notice tone="neutral" icon="cloud-sync-outline" title="Checking for the latest…" />;
   const state = getFollowState(plan, now, check === 'current');
   const { tone, icon } = FOLLOW_APPEARANCES[state];

@@ -7,7 +7,13 @@ import { useIsOffline, useServices } from '../common/services';
 /** A slow connection must not keep a worried follower from the rescue steps. */
 const CHECK_TIMEOUT_MS = 5 * SECOND_MS;
 
-export type PlanCheck = 'checking' | 'current' | 'unconfirmed';
+/** `rechecking`: an earlier check has ended for the same value of `isLate`. */
+export type PlanCheck = 'checking' | 'rechecking' | 'current' | 'unconfirmed';
+
+interface CheckResult {
+  isLate: boolean;
+  outcome: 'settled' | 'timed_out' | 'expired';
+}
 
 /**
  * Fetches the followed plans on mount, on returning to the foreground and when `isLate` changes,
@@ -21,23 +27,24 @@ export function usePlanCheck(isLate: boolean): PlanCheck {
     ({ fetchStatus }) => fetchStatus === 'succeeded',
   );
   const isOffline = useIsOffline();
-  const [result, setResult] = useState<{ isLate: boolean; hasTimedOut: boolean } | null>(null);
+  const [result, setResult] = useState<CheckResult | null>(null);
 
   useEffect(() => {
     if (!isForeground) return;
     let isActive = true;
-    const timer = setTimeout(() => setResult({ isLate, hasTimedOut: true }), CHECK_TIMEOUT_MS);
+    const timer = setTimeout(() => setResult({ isLate, outcome: 'timed_out' }), CHECK_TIMEOUT_MS);
     void follow.followedPlans.refreshData().then(() => {
       clearTimeout(timer);
-      if (isActive) setResult({ isLate, hasTimedOut: false });
+      if (isActive) setResult({ isLate, outcome: 'settled' });
     });
     return () => {
       isActive = false;
       clearTimeout(timer);
-      setResult(null);
+      setResult((previous) => previous && { ...previous, outcome: 'expired' });
     };
   }, [follow, isForeground, isLate]);
 
   if (result?.isLate !== isLate) return 'checking';
-  return hasSucceeded && !isOffline && !result.hasTimedOut ? 'current' : 'unconfirmed';
+  if (result.outcome === 'expired') return 'rechecking';
+  return hasSucceeded && !isOffline && result.outcome === 'settled' ? 'current' : 'unconfirmed';
 }
