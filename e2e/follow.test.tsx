@@ -261,3 +261,16 @@ describe('an overdue boat', () => {
     expect(await app.findText('Trip completed')).toBeOnTheScreen();
   });
 });
+
+test('the list does not call a boat overdue from a copy that predates the deadline', async () => {
+  const trip = await harness.startTrip();
+  const app = renderApp(await harness.createPhone(trip.follower));
+  await app.pressControl('Follow tab');
+  await app.findText('Underway, no position yet');
+  app.phone.device.setForeground(false);
+
+  await trip.performAction({ type: 'end' });
+  await passDeadline();
+
+  expect(await app.findText('Check that it is back')).toBeOnTheScreen();
+});

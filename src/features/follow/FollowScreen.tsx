@@ -1,28 +1,29 @@
 import { getFollowState } from '@core/follow/followSummary';
-import { wasFiled } from '@core/plans/plan';
+import { isPastDeadline, wasFiled } from '@core/plans/plan';
 import { sortByUrgency } from '@core/plans/planPhase';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { ResourceList } from '../common/ResourceList';
 import { Screen } from '../common/Screen';
-import { useIsOffline, useServices } from '../common/services';
+import { useServices } from '../common/services';
 import { useNow } from '../common/useNow';
-import { useResource } from '../common/useResource';
 import { PlanRow } from '../plans/PlanRow';
 import { FOLLOW_APPEARANCES } from './followAppearance';
 import { ShareCodeForm } from './ShareCodeForm';
+import { usePlanCheck } from './usePlanCheck';
 
 export function FollowScreen(): ReactNode {
   const { followedPlans } = useServices().follow;
-  const { data, fetchStatus } = useResource(followedPlans);
-  const isCurrent = !useIsOffline() && fetchStatus === 'succeeded';
+  const plans = useStore(followedPlans, ({ data }) => data) ?? [];
   const now = useNow();
+  const isCurrent = usePlanCheck(plans.some((plan) => isPastDeadline(plan, now))) === 'current';
   return (
     <Screen kind="tab" title="Follow">
       <ResourceList
         resource={followedPlans}
-        items={sortByUrgency(data ?? [], now).filter(wasFiled)}
+        items={sortByUrgency(plans, now).filter(wasFiled)}
         header={<ShareCodeForm />}
         renderRow={(plan) => (
           <PlanRow
