@@ -242,6 +242,19 @@ describe('an overdue boat', () => {
     expect(await app.findControl(/^Call Coast Guard/)).toBeOnTheScreen();
   });
 
+  test("has a script in UTC when the follower's phone lacks the plan's time zone", async () => {
+    const trip = await harness.startTrip();
+    await passDeadline();
+    await harness.server.database.runQuery('update float_plans set time_zone = $1 where id = $2', [
+      'America/Future_Zone',
+      trip.plan.id,
+    ]);
+
+    const app = await openFollowedPlan(trip);
+
+    expect(await app.findText(/^It was due back on .* UTC\.$/)).toBeOnTheScreen();
+  });
+
   test('never shows rescue steps for a reminder whose trip has ended', async () => {
     const trip = await harness.startTrip();
     const phone = await harness.createPhone(trip.follower);

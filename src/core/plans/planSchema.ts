@@ -18,7 +18,7 @@ export function hasEtaPassed(eta: IsoTime, now: number): boolean {
   return Date.parse(eta) <= now;
 }
 
-function isTimeZone(timeZone: string): boolean {
+export function isTimeZone(timeZone: string): boolean {
   try {
     new Date().toLocaleString('en-US', { timeZone });
     return true;

@@ -1,4 +1,5 @@
 import type { FiledPlan } from '@core/plans/plan';
+import { isTimeZone } from '@core/plans/planSchema';
 import {
   buildRescueScript,
   DANGER_ADVICE,
@@ -74,6 +75,8 @@ function Step({
 export function RescueSteps({ plan, now }: { plan: FiledPlan; now: number }): ReactNode {
   const colors = useColors();
   const steps = listRescueSteps(plan);
+  // Hermes uses the phone's zone database, which can lack the zone of the skipper's phone.
+  const timeZone = isTimeZone(plan.timeZone) ? plan.timeZone : 'UTC';
   return (
     <>
       <Text variant="titleMedium">{DANGER_ADVICE}</Text>
@@ -92,7 +95,7 @@ export function RescueSteps({ plan, now }: { plan: FiledPlan; now: number }): Re
         <Text role="heading" variant="titleLarge">
           Report to read out
         </Text>
-        {buildRescueScript(plan, now).map((paragraph, index) => (
+        {buildRescueScript({ ...plan, timeZone }, now).map((paragraph, index) => (
           <Text key={index} selectable variant="bodyLarge">
             {paragraph}
           </Text>
