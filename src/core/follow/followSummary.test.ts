@@ -19,3 +19,9 @@ test.each([
     ).toBe(expected);
   },
 );
+
+test('the overdue title has no duration in the first minute', () => {
+  const plan = buildPlan({ status: 'overdue', graceMin: 0 });
+
+  expect(describeFollowState(plan, 'overdue', Date.parse(plan.eta) + 59_000).title).toBe('Overdue');
+});

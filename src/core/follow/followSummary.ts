@@ -2,6 +2,7 @@ import { getFixFreshness } from '../fixes/fixDescription';
 import { formatDuration, formatTimeInSentence } from '../format/times';
 import { getDeadline, isPastDeadline, type FiledPlan } from '../plans/plan';
 import { getPlanPhase, type PlanPhase } from '../plans/planPhase';
+import { MINUTE_MS } from '../time/time';
 
 export type FollowState =
   | PlanPhase
@@ -32,6 +33,7 @@ export function describeFollowState(
   const eta = formatTimeInSentence(plan.eta, now);
   const alert = `You will be alerted at ${formatTimeInSentence(getDeadline(plan), now)} if the trip has not ended.`;
   const schedule = `Due back at ${eta}. ${alert}`;
+  const overdueMs = now - Date.parse(plan.eta);
   switch (state) {
     case 'draft':
     case 'filed':
@@ -57,7 +59,7 @@ export function describeFollowState(
       return { title: 'Past the ETA', message: `The boat was due back at ${eta}. ${alert}` };
     case 'overdue':
       return {
-        title: `Overdue by ${formatDuration(now - Date.parse(plan.eta))}`,
+        title: overdueMs < MINUTE_MS ? 'Overdue' : `Overdue by ${formatDuration(overdueMs)}`,
         message: `${plan.boat.name} was due back at ${eta}, and the trip has not been ended.`,
       };
     case 'never_started':
