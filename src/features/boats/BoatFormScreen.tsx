@@ -1,4 +1,4 @@
-import { boatSchema, type Boat } from '@core/boats/boat';
+import { boatSchema, type Boat, type BoatInput } from '@core/boats/boat';
 import { parseLengthFt } from '@core/boats/boatLength';
 import { convertLength } from '@core/format/quantities';
 import { yupResolver } from '@hookform/resolvers/yup';
@@ -22,7 +22,7 @@ function BoatForm({ id, boat }: { id: string; boat?: Boat }): ReactNode {
   const units = useUnits();
   const length = convertLength(boat?.lengthFt ?? 0, units);
   const [lengthText, setLengthText] = useState(boat ? length.value : '');
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<BoatInput>({
     resolver: yupResolver(boatSchema),
     defaultValues: boat ?? boatSchema.getDefault(),
   });

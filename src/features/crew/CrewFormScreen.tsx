@@ -1,4 +1,4 @@
-import { crewMemberSchema, type CrewMember } from '@core/crew/crewMember';
+import { crewMemberSchema, type CrewMember, type CrewMemberInput } from '@core/crew/crewMember';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Button } from '@ui/components/Button';
 import { FormTextField } from '@ui/components/TextField';
@@ -18,7 +18,7 @@ import { LinkedAccountField } from './LinkedAccountField';
 
 function CrewForm({ id, member }: { id: string; member?: CrewMember }): ReactNode {
   const { crew } = useServices().plans;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<CrewMemberInput>({
     resolver: yupResolver(crewMemberSchema),
     defaultValues: member ?? crewMemberSchema.getDefault(),
   });
