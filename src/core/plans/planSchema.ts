@@ -10,8 +10,8 @@ import {
   createOptionalTime,
 } from '../validation/fields';
 
-export const DEFAULT_GRACE_MIN = 60;
-export const MAX_CREW_COUNT = 50;
+const DEFAULT_GRACE_MIN = 60;
+const MAX_CREW_COUNT = 50;
 export const ETA_PASSED_MESSAGE = 'The ETA has passed';
 
 export function hasEtaPassed(eta: IsoTime, now: number): boolean {

@@ -15,12 +15,7 @@ export interface ChartAssetUrls {
 export const MAP_FONTS = { regular: 'NotoSans-Regular', italic: 'NotoSans-Italic' } as const;
 
 /** Hidden layers, bottom first. An overlay is drawn directly below the layer of its level. */
-export const OVERLAY_LEVELS = [
-  'route-level',
-  'trail-level',
-  'report-level',
-  'position-level',
-] as const;
+const OVERLAY_LEVELS = ['route-level', 'trail-level', 'report-level', 'position-level'] as const;
 export type OverlayLevel = (typeof OVERLAY_LEVELS)[number];
 
 function selectTileLayer(
