@@ -100,11 +100,23 @@ describe('tides', () => {
     });
   });
 
-  test('a station without predictions is replaced by the next nearest', async () => {
-    providers.coops.setHandler((request) =>
-      request.query.station === HARBOUR.id ? NO_PREDICTIONS_REPLY : answerRequest(request),
-    );
-    expect((await getTides()).data.station.name).toBe('Creek');
+  describe('when the nearest station has no predictions', () => {
+    beforeEach(() => {
+      providers.coops.setHandler((request) =>
+        request.query.station === HARBOUR.id ? NO_PREDICTIONS_REPLY : answerRequest(request),
+      );
+    });
+
+    test("an outage gives the next nearest station's cached data", async () => {
+      const { data } = await getTides();
+      clock.advanceTime(6 * HOUR_MS);
+      providers.coops.setHandler(replyWithOutage);
+      expect((await getTides()).data).toEqual({ ...data, isStale: true });
+    });
+
+    test('the next nearest replaces it', async () => {
+      expect((await getTides()).data.station.name).toBe('Creek');
+    });
   });
 
   test('the station is null when none is within 50 nm', async () => {

@@ -10,7 +10,7 @@ import { getTideLevel, interpolateCurve } from '@core/tides/tideCurve';
 import { HOUR_MS, toIsoTime } from '@core/time/time';
 
 import type { ServerContext } from '../context';
-import { createProviderCache } from '../providers/providerCache';
+import { createProviderCache, type CacheEntry } from '../providers/providerCache';
 import { ignoreProviderError, NoPredictionsError } from '../providers/ProviderError';
 import type { TideProvider } from './tideProvider';
 
@@ -69,6 +69,24 @@ export function createTideService(context: ServerContext): TideService {
     fetchValue: (station) => fetchSeries(tideProvider, station, clock.getTime()),
   });
 
+  const idsWithoutPredictions = new Set<string>();
+
+  /**
+   * Resolves to null when the provider's last answer for `station` had no predictions. This also
+   * holds during a later outage, which must not hide the cached series of the next station.
+   */
+  async function findSeriesEntry(station: TideStation): Promise<CacheEntry<TideSeries> | null> {
+    try {
+      const entry = await seriesCache.getEntry(station);
+      idsWithoutPredictions.delete(station.id);
+      return entry;
+    } catch (error) {
+      if (error instanceof NoPredictionsError) idsWithoutPredictions.add(station.id);
+      if (!idsWithoutPredictions.has(station.id)) throw error;
+      return ignoreProviderError(error);
+    }
+  }
+
   return {
     async getNearestTides(position) {
       const stations = findNearestStations((await stationCache.getEntry()).value, position);
@@ -81,13 +99,10 @@ export function createTideService(context: ServerContext): TideService {
         };
       }
       for (const candidate of stations.slice(0, MAX_STATION_ATTEMPT_COUNT)) {
-        try {
-          const { value, fetchedAt, isStale } = await seriesCache.getEntry(candidate);
-          const { isSubordinate, ...station } = candidate;
-          return { station, ...value, fetchedAt, isStale };
-        } catch (error) {
-          if (!(error instanceof NoPredictionsError)) throw error;
-        }
+        const entry = await findSeriesEntry(candidate);
+        if (!entry) continue;
+        const { isSubordinate, ...station } = candidate;
+        return { station, ...entry.value, fetchedAt: entry.fetchedAt, isStale: entry.isStale };
       }
       throw new NoPredictionsError('None of the nearest stations has predictions');
     },
