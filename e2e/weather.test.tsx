@@ -192,6 +192,17 @@ describe('alert banner', () => {
     expect(await app.findText('Alerts are stale')).toBeOnTheScreen();
   });
 
+  test('"No active alerts" names the last known position when the fix is old', async () => {
+    providers.nws.setHandler(createNwsHandler());
+    const app = await openChartAtDock();
+    await app.findText('No active alerts');
+
+    clock.advanceTime(2 * MINUTE_MS);
+
+    await app.pressControl(/No active alerts\. At your last known position/);
+    expect(await app.findText(/for your last known position/)).toBeOnTheScreen();
+  });
+
   test('an offline phone stops showing "No active alerts"', async () => {
     providers.nws.setHandler(createNwsHandler());
     const app = await openChartAtDock();

@@ -1,5 +1,6 @@
 import { summarizeAlerts } from '@core/alerts/alertDescription';
 import { formatCount } from '@core/format/quantities';
+import { ORIGIN_NAMES } from '@core/reports/distanceOrigin';
 import { Icon } from '@ui/components/Icon';
 import { Touchable } from '@ui/components/Touchable';
 import { useColors } from '@ui/theme';
@@ -12,7 +13,7 @@ import { Text } from 'react-native-paper';
 import { useNow } from '../common/useNow';
 import { getStatusAppearance, type Appearance } from './alertAppearance';
 import { useAlertStatus } from './useAlertStatus';
-import { useHasFix } from './useHasFix';
+import { useOriginKind } from './useOriginKind';
 
 function CountBadge({ icon, tone, count }: Appearance & { count: number }): ReactNode {
   const { danger, mapControl } = useColors();
@@ -33,7 +34,8 @@ export function AlertBanner(): ReactNode {
   const { mapControl } = useColors();
   const now = useNow();
   const status = useAlertStatus(now);
-  const defaultDetail = useHasFix() ? undefined : 'At the chart centre';
+  const originKind = useOriginKind(now);
+  const defaultDetail = originKind === 'current_fix' ? undefined : `At ${ORIGIN_NAMES[originKind]}`;
   const { title, detail = defaultDetail } = summarizeAlerts(status, now);
   const { icon, tone } = getStatusAppearance(status);
   const alertCount = status.kind === 'available' ? status.items.length : 0;

@@ -3,6 +3,7 @@ import type { AlertStatus, AvailableAlerts } from '@core/alerts/alertStatus';
 import { formatDistance } from '@core/format/quantities';
 import { formatTimeInSentence } from '@core/format/times';
 import type { Units } from '@core/geo/units';
+import { ORIGIN_NAMES } from '@core/reports/distanceOrigin';
 import { EmptyState, LoadingState } from '@ui/components/EmptyState';
 import { MutedText } from '@ui/components/MutedText';
 import { Notice } from '@ui/components/Notice';
@@ -15,7 +16,7 @@ import { useNow } from '../common/useNow';
 import { getStatusAppearance } from './alertAppearance';
 import { AlertSection } from './AlertSection';
 import { useAlertStatus } from './useAlertStatus';
-import { useHasFix } from './useHasFix';
+import { useOriginKind } from './useOriginKind';
 
 const EMPTY_MESSAGES: Record<Exclude<AlertStatus['kind'], 'loading'>, string> = {
   no_position: 'Turn on location, or move the chart to the area that you want to check.',
@@ -34,12 +35,12 @@ function describeStaleAlerts(alerts: AvailableAlerts, units: Units, now: number)
 }
 
 function SourceNote({ alerts, now }: { alerts: AvailableAlerts; now: number }): ReactNode {
-  const area = useHasFix() ? 'your position' : 'the chart centre';
+  const originName = ORIGIN_NAMES[useOriginKind(now)];
   return (
     <MutedText variant="bodySmall">
       From the US National Weather Service.
       {!alerts.isStale &&
-        ` Checked at ${formatTimeInSentence(alerts.fetchedAt, now)} for ${area} and the waters near it.`}
+        ` Checked at ${formatTimeInSentence(alerts.fetchedAt, now)} for ${originName} and the waters near it.`}
     </MutedText>
   );
 }

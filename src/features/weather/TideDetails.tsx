@@ -12,7 +12,7 @@ import { Text, type TextProps } from 'react-native-paper';
 
 import { useUnits } from '../common/services';
 import { TideCurve } from './TideCurve';
-import { useHasFix } from './useHasFix';
+import { useOriginKind } from './useOriginKind';
 
 function Caption(props: TextProps<never>): ReactNode {
   return <MutedText variant="bodySmall" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE} {...props} />;
@@ -22,7 +22,7 @@ function Caption(props: TextProps<never>): ReactNode {
 export function TideDetails({ tides, now }: { tides: AvailableTides; now: number }): ReactNode {
   const colors = useColors();
   const units = useUnits();
-  const distanceSuffix = useHasFix() ? 'away' : 'from chart centre';
+  const distanceSuffix = useOriginKind(now) === 'map_center' ? 'from chart centre' : 'away';
   return (
     <View style={styles.details}>
       <View style={styles.row}>
