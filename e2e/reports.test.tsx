@@ -479,6 +479,17 @@ describe('the nearby sheet', () => {
     await waitForPins(app, [{ sprite: 'light/wildlife_hollow' }]);
   });
 
+  test('does not claim that there are no reports in an area that it has not fetched', async () => {
+    const app = await openChart();
+    await app.pressControl('Nearby reports');
+    await app.findText('No reports nearby');
+
+    act(() => void app.phone.deliverReading(getDestination(BAY_POSITION, 180, 60)));
+
+    expect(app.view.queryAllByText('No reports nearby').length).toBe(0);
+    expect(app.view.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   test('does not claim that there are no reports when it could not fetch them', async () => {
     const phone = await createPhone();
     phone.setAirplaneMode(true);

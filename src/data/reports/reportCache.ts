@@ -12,6 +12,8 @@ import { coalesceRuns, logFailure } from '../tasks';
 
 /** The server's reports in the current area, with a stored copy for offline use. */
 export interface ReportCache extends Resource<Report[]> {
+  /** Returns whether the last successful fetch covered the centre of the current area. */
+  isAreaFetched(): boolean;
   findReport(id: string): Report | undefined;
   upsertReport(report: Report): void;
   removeReport(id: string): void;
@@ -29,6 +31,7 @@ export function createReportCache({ api, cache, clock, getArea }: ReportCacheOpt
   const idsRemovedDuringFetch = new Set<string>();
   const resource = createResource({ storage: cache, key: 'reports', clock, fetchData });
   const storeReports = coalesceRuns(resource.storeData);
+  let fetchedArea: Area | null = null;
 
   async function fetchData(beforeFetch: Report[] | null): Promise<Report[]> {
     const area = getArea();
@@ -39,6 +42,7 @@ export function createReportCache({ api, cache, clock, getArea }: ReportCacheOpt
       query: { lat: area.lat, lon: area.lon, radius: area.radiusNm },
       isValidResult: (result) => Array.isArray(result.items),
     });
+    fetchedArea = area;
     const ownReportsOutsideArea = (beforeFetch ?? []).filter(
       (report) => isNewOwnReport(report, clock.getTime()) && !isInArea(report, area),
     );
@@ -58,6 +62,10 @@ export function createReportCache({ api, cache, clock, getArea }: ReportCacheOpt
     ...resource,
     refreshData: () =>
       getArea() ? resource.refreshData() : resource.loadStoredData().catch(logFailure),
+    isAreaFetched() {
+      const area = getArea();
+      return area !== null && fetchedArea !== null && isInArea(area, fetchedArea);
+    },
     findReport: (id) => resource.getState().data?.find((report) => report.id === id),
     upsertReport(report) {
       resource.setData(() => [...listOtherReports(report.id), report]);

@@ -147,6 +147,17 @@ describe('reading', () => {
     await app.waitForStaleness(true);
   });
 
+  test('reports are stale from a move out of the fetched area until the next fetch', async () => {
+    const app = await launchLiveApp();
+    await app.waitForStaleness(false);
+
+    const delivery = app.phone.deliverReading(getDestination(BAY_POSITION, 180, 60));
+
+    expect(app.reports.display.getState().isStale).toBe(true);
+    await delivery;
+    await app.waitForStaleness(false);
+  });
+
   test('a captive portal leaves the cached reports, marked stale', async () => {
     const { id } = await postOtherReport();
     const app = await launchLiveApp();

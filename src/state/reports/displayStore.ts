@@ -29,7 +29,7 @@ export interface DisplayStore extends ReadonlyStore<DisplayState> {
 }
 
 export function createDisplayStore(
-  { clock, connection, queue }: UserContext,
+  { chart, clock, connection, queue }: UserContext,
   feed: ReportFeed,
   changes: ReportChanges,
 ): DisplayStore {
@@ -38,7 +38,8 @@ export function createDisplayStore(
   function isFeedStale(): boolean {
     const { fetchStatus, fetchedAt } = feed.getState();
     const isOld = clock.getTime() - (fetchedAt ?? 0) > MAX_CURRENT_AGE_MS;
-    return isOffline(connection.getState()) || fetchStatus !== 'succeeded' || isOld;
+    const isFetched = fetchStatus === 'succeeded' && feed.isAreaFetched();
+    return isOffline(connection.getState()) || !isFetched || isOld;
   }
 
   function rebuildState(): void {
@@ -68,6 +69,7 @@ export function createDisplayStore(
         changes.subscribe(rebuildState),
         queue.reports.subscribe(rebuildState),
         connection.subscribe(rebuildOutdatedState),
+        chart.focus.subscribe(rebuildOutdatedState),
         startInterval(rebuildOutdatedState, SECOND_MS),
       );
     },

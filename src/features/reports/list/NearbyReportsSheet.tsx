@@ -1,5 +1,5 @@
 import { formatDistance } from '@core/format/quantities';
-import { EmptyState } from '@ui/components/EmptyState';
+import { EmptyState, LoadingState } from '@ui/components/EmptyState';
 import { MutedText } from '@ui/components/MutedText';
 import { Sheet } from '@ui/components/Sheet';
 import { spacing } from '@ui/tokens';
@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ResourceFallback } from '../../common/ResourceStatus';
-import { useServices } from '../../common/services';
+import { useIsOffline, useServices } from '../../common/services';
 import { OfflineChip } from '../OfflineChip';
-import { useFilteredReports, useReports } from '../reportHooks';
+import { useAreReportsStale, useFilteredReports, useReports } from '../reportHooks';
 import { useDistanceOrigin } from '../useDistanceOrigin';
 import { useStartReport } from '../useStartReport';
 import { ModeLegend } from './ModeLegend';
@@ -22,6 +22,9 @@ export function NearbyReportsSheet({ onDismiss }: { onDismiss: () => void }): Re
   const { radiusNm, units } = useStore(account);
   const hasReports = useReports().length > 0;
   const filteredReports = useFilteredReports();
+  const isStale = useAreReportsStale();
+  const isOffline = useIsOffline();
+  const hasFetchFailed = useStore(reports.feed, ({ fetchStatus }) => fetchStatus === 'failed');
   const origin = useDistanceOrigin();
   const startReport = useStartReport();
 
@@ -46,6 +49,7 @@ export function NearbyReportsSheet({ onDismiss }: { onDismiss: () => void }): Re
         />
       );
     }
+    if (isStale && !isOffline && !hasFetchFailed) return <LoadingState />;
     return (
       <ResourceFallback
         resource={reports.feed}
