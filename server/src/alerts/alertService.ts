@@ -2,17 +2,17 @@ import { ALERT_MAX_AGE_MS, type AlertList } from '@core/alerts/alert';
 import { mergeAlertMessages, type AlertMessage } from '@core/alerts/alertMessages';
 import { getAlertPoint, listZonePoints } from '@core/alerts/queryPoints';
 import type { Position } from '@core/geo/position';
-import { HOUR_MS, toIsoTime } from '@core/time/time';
+import { DAY_MS, toIsoTime } from '@core/time/time';
 
 import type { ServerContext } from '../context';
 import { createProviderCache, type CacheEntry } from '../providers/providerCache';
 import { ignoreProviderError, ProviderError } from '../providers/ProviderError';
 import type { MarineZone, PointAlerts } from './alertProvider';
 
-const ZONE_MAX_AGE_MS = 30 * 24 * HOUR_MS;
+const ZONE_MAX_AGE_MS = 30 * DAY_MS;
 const ALERT_CACHE_LIMITS = {
   maxAgeMs: ALERT_MAX_AGE_MS,
-  retentionMs: 48 * HOUR_MS,
+  retentionMs: 2 * DAY_MS,
   maxMemoryEntryCount: 2000,
 };
 

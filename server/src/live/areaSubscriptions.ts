@@ -1,6 +1,5 @@
-import { getDistanceNm } from '@core/geo/distance';
 import type { Area } from '@core/live/messages';
-import { isExpired } from '@core/reports/reportRules';
+import { isExpired, isInArea } from '@core/reports/reportRules';
 import { eq } from 'drizzle-orm';
 import type { WebSocket } from 'ws';
 
@@ -34,7 +33,7 @@ export function createAreaSubscriptions({
 
     // A deleted report has no position, so its removal goes to every subscriber of its cell.
     const sockets = candidates
-      .filter(({ area }) => !row || getDistanceNm(area, row.report) <= area.radiusNm)
+      .filter(({ area }) => !row || isInArea(row.report, area))
       .map(({ socket }) => socket);
     if (row && !row.isHidden && !isExpired(row.report, clock.getTime())) {
       sendMessage(sockets, { type: 'report_updated', report: row.report });

@@ -1,6 +1,7 @@
-import { getDistanceNm } from '@core/geo/distance';
+import { sortByDistance } from '@core/geo/distance';
 import type { Area } from '@core/live/messages';
 import type { Report } from '@core/reports/report';
+import { isInArea } from '@core/reports/reportRules';
 import { toIsoTime } from '@core/time/time';
 import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
 
@@ -62,10 +63,7 @@ export async function findNearbyReports(
   now: number,
 ): Promise<Report[]> {
   const isCandidate = and(inArray(reports.cellId, listCellIds(area)), isVisible(now));
-  return (await findReports(database, readerId, isCandidate))
-    .map((report) => ({ report, distanceNm: getDistanceNm(area, report) }))
-    .filter(({ distanceNm }) => distanceNm <= area.radiusNm)
-    .sort((first, second) => first.distanceNm - second.distanceNm)
-    .slice(0, MAX_NEARBY_REPORT_COUNT)
-    .map(({ report }) => report);
+  const candidates = await findReports(database, readerId, isCandidate);
+  const reportsInArea = candidates.filter((report) => isInArea(report, area));
+  return sortByDistance(reportsInArea, area).slice(0, MAX_NEARBY_REPORT_COUNT);
 }

@@ -7,14 +7,13 @@ import {
   type TideStation,
 } from '@core/tides/tide';
 import { getTideLevel, interpolateCurve } from '@core/tides/tideCurve';
-import { HOUR_MS, toIsoTime } from '@core/time/time';
+import { DAY_MS, HOUR_MS, toIsoTime } from '@core/time/time';
 
 import type { ServerContext } from '../context';
 import { createProviderCache, type CacheEntry } from '../providers/providerCache';
 import { ignoreProviderError, NoPredictionsError } from '../providers/ProviderError';
 import type { TideProvider } from './tideProvider';
 
-const DAY_MS = 24 * HOUR_MS;
 const CURVE_PAST_MS = 12 * HOUR_MS;
 /** The curve outlasts a provider outage, or a trip without signal, of more than two days. */
 const CURVE_FUTURE_MS = 3 * DAY_MS;

@@ -5,7 +5,13 @@ import {
 } from '@dev/testing/arbitraries';
 import { assert, property } from 'fast-check';
 
-import { getBearingDeg, getDestination, getDistanceNm, getPathDistanceNm } from './distance';
+import {
+  getBearingDeg,
+  getDestination,
+  getDistanceNm,
+  getPathDistanceNm,
+  sortByDistance,
+} from './distance';
 
 const ORIGIN = { lat: 0, lon: 0 };
 
@@ -83,4 +89,12 @@ describe('getDestination', () => {
       PROPERTY_OPTIONS,
     );
   });
+});
+
+test('sorting by distance takes the short way across the antimeridian', () => {
+  const [far, near] = [
+    { lat: 0, lon: 179 },
+    { lat: 0, lon: -179.9 },
+  ];
+  expect(sortByDistance([far, near], { lat: 0, lon: 179.9 })).toEqual([near, far]);
 });

@@ -27,6 +27,13 @@ export function getPathDistanceNm(path: readonly Position[]): number {
   );
 }
 
+export function sortByDistance<Item extends Position>(items: Item[], origin: Position): Item[] {
+  return items
+    .map((item) => ({ item, distanceNm: getDistanceNm(origin, item) }))
+    .sort((first, second) => first.distanceNm - second.distanceNm)
+    .map(({ item }) => item);
+}
+
 /** Returns the initial true bearing, from 0 (inclusive) to 360 (exclusive). */
 export function getBearingDeg(from: Position, to: Position): number {
   const fromLat = toRadians(from.lat);

@@ -1,11 +1,9 @@
-import { getDistanceNm } from '../geo/distance';
-import type { Position } from '../geo/position';
 import type { Area } from '../live/messages';
 import { MINUTE_MS } from '../time/time';
 import { RuleError } from '../validation/RuleError';
 import { buildReport } from './buildReport';
 import type { Report, ReportType, VoteKind } from './report';
-import { getExpiryTime, isExpired } from './reportRules';
+import { getExpiryTime, isExpired, isInArea } from './reportRules';
 import type { ReportInput } from './reportSchema';
 
 const NEW_REPORT_AGE_MS = 5 * MINUTE_MS;
@@ -26,10 +24,6 @@ export interface ReportSources {
   unsentItems: { id: string; input: ReportInput }[];
   pendingChangesById: Partial<Record<string, PendingChange>>;
   area: Area | null;
-}
-
-export function isInArea(position: Position, area: Area): boolean {
-  return getDistanceNm(area, position) <= area.radiusNm;
 }
 
 /** The author must see a report after Submit, so a new one is exempt from radius and clustering. */
@@ -80,11 +74,4 @@ export function listDisplayedReports(sources: ReportSources, now: number): Displ
 /** An empty `types` selects every report. */
 export function filterByType(reports: DisplayedReport[], types: ReportType[]): DisplayedReport[] {
   return types.length === 0 ? reports : reports.filter(({ type }) => types.includes(type));
-}
-
-export function sortByDistance<Item extends Position>(items: Item[], origin: Position): Item[] {
-  return items
-    .map((item) => ({ item, distanceNm: getDistanceNm(origin, item) }))
-    .sort((first, second) => first.distanceNm - second.distanceNm)
-    .map(({ item }) => item);
 }

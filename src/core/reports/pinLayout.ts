@@ -1,5 +1,6 @@
-import { projectLatitude, WORLD_WIDTH_DP, type MapView } from '../geo/mapView';
-import { wrapLongitude, type Position } from '../geo/position';
+import type { MapView } from '../geo/mapView';
+import type { Position } from '../geo/position';
+import { createProjection, getScreenDistance } from '../geo/viewport';
 import type { PublicReport } from './report';
 
 const MIN_PIN_OPACITY = 0.6;
@@ -19,9 +20,8 @@ export function getPinOpacity(
 }
 
 function getScreenDistanceDp(from: Position, to: Position, zoom: number): number {
-  const deltaX = wrapLongitude(to.lon - from.lon);
-  const deltaY = projectLatitude(to.lat) - projectLatitude(from.lat);
-  return (Math.hypot(deltaX, deltaY) / 360) * WORLD_WIDTH_DP * 2 ** zoom;
+  const { toScreenPoint } = createProjection({ center: from, zoom, width: 0, height: 0 });
+  return getScreenDistance(toScreenPoint(from), toScreenPoint(to));
 }
 
 /** Returns the reports in `pressedIds`, and those that their pins cover at `zoom`. */

@@ -1,5 +1,6 @@
 import { getDistanceNm } from '../geo/distance';
 import type { Position } from '../geo/position';
+import type { Area } from '../live/messages';
 import { HOUR_MS, SECOND_MS, toIsoTime, type IsoTime } from '../time/time';
 import type { PublicReport, ReportType } from './report';
 
@@ -52,4 +53,8 @@ export function findFixProblem(
 
 export function isPinInRange(pin: Position, reporterPosition: Position): boolean {
   return getDistanceNm(pin, reporterPosition) <= MAX_PIN_DISTANCE_NM;
+}
+
+export function isInArea(position: Position, area: Area): boolean {
+  return getDistanceNm(area, position) <= area.radiusNm;
 }

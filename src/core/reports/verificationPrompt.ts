@@ -1,5 +1,4 @@
-import { getDistanceNm } from '../geo/distance';
-import { sortByDistance } from './displayedReports';
+import { getDistanceNm, sortByDistance } from '../geo/distance';
 import type { Report } from './report';
 import { findFixProblem, type ReporterFix } from './reportRules';
 

@@ -1,7 +1,8 @@
 import type { Area } from '@core/live/messages';
-import { isInArea, isNewOwnReport } from '@core/reports/displayedReports';
+import { isNewOwnReport } from '@core/reports/displayedReports';
 import { mergeReaderFields } from '@core/reports/mergeReports';
 import type { Report } from '@core/reports/report';
+import { isInArea } from '@core/reports/reportRules';
 import type { Clock } from '@core/time/time';
 
 import type { ApiClient } from '../api/apiClient';

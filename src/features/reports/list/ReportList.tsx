@@ -1,5 +1,6 @@
+import { sortByDistance } from '@core/geo/distance';
 import type { Position } from '@core/geo/position';
-import { sortByDistance, type DisplayedReport } from '@core/reports/displayedReports';
+import type { DisplayedReport } from '@core/reports/displayedReports';
 import { FlashList } from '@shopify/flash-list';
 import { spacing } from '@ui/tokens';
 import type { ReactElement, ReactNode } from 'react';
