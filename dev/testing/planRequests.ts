@@ -1,7 +1,6 @@
 import type { Boat, BoatInput } from '@core/boats/boat';
 import type { FiledPlan, Plan } from '@core/plans/plan';
 import type { PlanInput } from '@core/plans/planSchema';
-import type { RouteInput } from '@core/routes/route';
 import { HOUR_MS, toIsoTime } from '@core/time/time';
 
 import { buildPlan } from '../builders/buildPlan';
@@ -9,15 +8,6 @@ import { requireSuccess, type ApiUser } from './apiUser';
 
 export interface PlanOptions extends Partial<PlanInput> {
   boat?: Partial<BoatInput>;
-}
-
-/** Builds the request body of a route that runs 6 nm due north. */
-export function buildRouteInput(overrides?: Partial<RouteInput>): RouteInput {
-  const points = [
-    { lat: 37.8, lon: -122.4 },
-    { lat: 37.9, lon: -122.4 },
-  ];
-  return { name: 'Up the bay', source: 'tapped', points, ...overrides };
 }
 
 /** Creates a boat and a solo draft that departs at `now` and is due 4 hours later. */

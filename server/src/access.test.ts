@@ -1,6 +1,7 @@
+import { buildRouteInput } from '@dev/builders/buildRouteInput';
 import { createHttpClient, requireSuccess } from '@dev/testing/apiUser';
 import { createFollowedTrip } from '@dev/testing/followedTrip';
-import { buildRouteInput, followPlan } from '@dev/testing/planRequests';
+import { followPlan } from '@dev/testing/planRequests';
 import { buildReportInput } from '@dev/testing/reportRequests';
 import { startTestServer } from '@dev/testing/testServer';
 import { connectSocket, openSocket } from '@dev/testing/testSocket';

@@ -1,4 +1,5 @@
 import { HOUR_MS, toIsoTime } from '@core/time/time';
+import { buildRouteInput } from '@dev/builders/buildRouteInput';
 import { requireSuccess } from '@dev/testing/apiUser';
 import { lockTable } from '@dev/testing/databaseFaults';
 import {
@@ -8,7 +9,7 @@ import {
   passDeadline,
   uploadFixes,
 } from '@dev/testing/followedTrip';
-import { buildRouteInput, createActivePlan } from '@dev/testing/planRequests';
+import { createActivePlan } from '@dev/testing/planRequests';
 import { postReport, postVote } from '@dev/testing/reportRequests';
 import { countStatuses } from '@dev/testing/responses';
 import { startTestServer } from '@dev/testing/testServer';

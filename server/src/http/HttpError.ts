@@ -1,5 +1,3 @@
-import { isUuid } from '@core/validation/fields';
-
 /** An error response. `message` is user-facing text. */
 export class HttpError extends Error {
   readonly status: number;
@@ -24,10 +22,4 @@ export function createUnauthenticatedError(): HttpError {
 
 export function createIdConflictError(): HttpError {
   return new HttpError(409, 'id_in_use', 'That id is already in use');
-}
-
-/** Returns the path parameter `id` in lower case, or throws 404 when it is not a UUID. */
-export function parseRecordId(id: string, recordName: string): string {
-  if (!isUuid(id)) throw createNotFoundError(recordName);
-  return id.toLowerCase();
 }

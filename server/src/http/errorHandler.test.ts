@@ -1,5 +1,5 @@
+import { buildRouteInput } from '@dev/builders/buildRouteInput';
 import { createFakeClock } from '@dev/fakes/fakeClock';
-import { buildRouteInput } from '@dev/testing/planRequests';
 import { buildErrorResponse } from '@dev/testing/responses';
 import { startTestServer } from '@dev/testing/testServer';
 

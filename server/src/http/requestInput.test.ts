@@ -1,10 +1,10 @@
 import { draftPlanSchema } from '@core/plans/planSchema';
 import { buildPlan } from '@dev/builders/buildPlan';
+import { buildRouteInput } from '@dev/builders/buildRouteInput';
 import { createFakeClock } from '@dev/fakes/fakeClock';
 import { requireSuccess } from '@dev/testing/apiUser';
 import { PROPERTY_OPTIONS } from '@dev/testing/arbitraries';
 import { buildFixInput } from '@dev/testing/followedTrip';
-import { buildRouteInput } from '@dev/testing/planRequests';
 import { buildReportInput, postReport } from '@dev/testing/reportRequests';
 import { startTestServer } from '@dev/testing/testServer';
 import { assert, asyncProperty, constantFrom, jsonValue, oneof } from 'fast-check';

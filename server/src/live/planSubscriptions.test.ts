@@ -1,3 +1,4 @@
+import { buildRouteInput } from '@dev/builders/buildRouteInput';
 import { lockTable } from '@dev/testing/databaseFaults';
 import {
   buildFixInput,
@@ -5,7 +6,6 @@ import {
   passDeadline,
   uploadFixes,
 } from '@dev/testing/followedTrip';
-import { buildRouteInput } from '@dev/testing/planRequests';
 import { startTestServer } from '@dev/testing/testServer';
 import { subscribeToPlan } from '@dev/testing/testSocket';
 import { waitUntil } from '@dev/testing/waitUntil';

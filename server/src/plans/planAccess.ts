@@ -1,7 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
-import { createNotFoundError, HttpError, parseRecordId } from '../http/HttpError';
+import { createNotFoundError, HttpError } from '../http/HttpError';
+import { parseRecordId } from '../http/requestInput';
 import type { PlanRecord } from './planRecords';
 import { floatPlans, followers } from './tables';
 

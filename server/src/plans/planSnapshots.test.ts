@@ -1,6 +1,7 @@
 import { buildPlan } from '@dev/builders/buildPlan';
+import { buildRouteInput } from '@dev/builders/buildRouteInput';
 import { requireSuccess } from '@dev/testing/apiUser';
-import { buildRouteInput, createDraftPlan, followPlan } from '@dev/testing/planRequests';
+import { createDraftPlan, followPlan } from '@dev/testing/planRequests';
 import { buildErrorResponse } from '@dev/testing/responses';
 import { startTestServer } from '@dev/testing/testServer';
 

@@ -8,7 +8,8 @@ import { object } from 'yup';
 
 import type { ServerContext } from '../context';
 import { runTransaction } from '../database/connection';
-import { HttpError, parseRecordId } from '../http/HttpError';
+import { HttpError } from '../http/HttpError';
+import { parseRecordId } from '../http/requestInput';
 import { createReport } from './createReport';
 import { deleteReports } from './deleteReportsAndVotes';
 import {

@@ -6,8 +6,8 @@ import { Router } from 'express';
 import type { boats } from '../boats/tables';
 import type { ServerContext } from '../context';
 import type { crewMembers } from '../crew/tables';
-import { createIdConflictError, createNotFoundError, parseRecordId } from '../http/HttpError';
-import { parseNewRecordId } from '../http/requestInput';
+import { createIdConflictError, createNotFoundError } from '../http/HttpError';
+import { parseNewRecordId, parseRecordId } from '../http/requestInput';
 import type { routes } from '../routes/tables';
 import type { savedRecordColumns } from './savedRecordColumns';
 

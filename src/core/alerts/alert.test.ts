@@ -1,4 +1,4 @@
-import { buildAlert } from '@dev/fakes/buildAlert';
+import { buildAlert } from '@dev/builders/buildAlert';
 
 import { HOUR_MS, toIsoTime } from '../time/time';
 import { isDangerous, listActiveAlerts } from './alert';

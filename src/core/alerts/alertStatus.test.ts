@@ -1,4 +1,4 @@
-import { buildAlert } from '@dev/fakes/buildAlert';
+import { buildAlert } from '@dev/builders/buildAlert';
 
 import { getDestination } from '../geo/distance';
 import { HOUR_MS, MINUTE_MS, toIsoTime } from '../time/time';

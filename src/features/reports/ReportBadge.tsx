@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { getReportSymbol, getRingDashArray, PIN_SIZE, SYMBOL_ICONS } from './pins/pinDesign';
-import { useReportColors } from './reportHooks';
+import { useReportColors } from './reportTheme';
 
 interface ModeRingProps {
   mode: ReportMode;

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildRouteInput } from '@dev/builders/buildRouteInput';
+
 import { setUpHarness } from '../../../e2e/support/harness';
 
-const ROUTE = {
-  name: 'Angel Island',
-  source: 'drawn',
-  points: [
-    { lat: 37.81, lon: -122.44 },
-    { lat: 37.86, lon: -122.43 },
-  ],
-};
+const ROUTE = buildRouteInput();
 
 const harness = setUpHarness();
 

@@ -4,7 +4,7 @@ import { Icon } from '@ui/components/Icon';
 import type { ReactNode } from 'react';
 
 import { SYMBOL_ICONS } from '../pins/pinDesign';
-import { useReportColors } from '../reportHooks';
+import { useReportColors } from '../reportTheme';
 import { ChoiceTile, TileGrid } from './ChoiceTile';
 
 interface WeatherInputProps {

@@ -3,7 +3,7 @@ import { lightSprites } from '@assets/sprites/lightSprites';
 import { usePlatformComponents } from '@ui/platformComponents';
 import type { ReactNode } from 'react';
 
-import { useThemeName } from '../reportHooks';
+import { useThemeName } from '../reportTheme';
 
 /** Adds the pin sprites of the current theme to the enclosing map. */
 export function PinSprites(): ReactNode {

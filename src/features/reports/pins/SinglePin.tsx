@@ -2,7 +2,7 @@ import { usePlatformComponents } from '@ui/platformComponents';
 import type { ReactNode } from 'react';
 
 import { useUnits } from '../../common/services';
-import { useThemeName } from '../reportHooks';
+import { useThemeName } from '../reportTheme';
 import { buildPinFeatures, type Pin } from './pinFeatures';
 import { buildPinLayer } from './pinLayers';
 import { PinSprites } from './PinSprites';

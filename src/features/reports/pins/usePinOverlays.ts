@@ -7,7 +7,8 @@ import { useMemo } from 'react';
 
 import { useUnits } from '../../common/services';
 import { useNow } from '../../common/useNow';
-import { useAreReportsStale, useThemeName } from '../reportHooks';
+import { useAreReportsStale } from '../reportHooks';
+import { useThemeName } from '../reportTheme';
 import { buildPinFeatures, fadeByAge } from './pinFeatures';
 import {
   buildClusterLayers,
