@@ -7,11 +7,11 @@ const REQUIRED_VARIABLES = {
   AUTH_SECRET: 'x'.repeat(32),
 };
 
-const readWith = (overrides) =>
+const readServerConfig = (overrides) =>
   readConfig(serverConfigSchema, { ...REQUIRED_VARIABLES, ...overrides });
 
 test('fills in the defaults', () => {
-  expect(readWith()).toMatchObject({
+  expect(readServerConfig()).toMatchObject({
     PORT: 3000,
     TRUST_PROXY_HOPS: 0,
     COOPS_BASE_URL: 'https://api.tidesandcurrents.noaa.gov',
@@ -20,7 +20,7 @@ test('fills in the defaults', () => {
 });
 
 test.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is missing', (name) => {
-  expect(() => readWith({ [name]: undefined })).toThrow(`${name} is not set`);
+  expect(() => readServerConfig({ [name]: undefined })).toThrow(`${name} is not set`);
 });
 
 test.each([
@@ -33,6 +33,6 @@ test.each([
   ['COOPS_BASE_URL', 'example.com'],
   ['NWS_BASE_URL', 'ftp://example.com'],
 ])('names %s when it is %s, without repeating the value', (name, value) => {
-  expect(() => readWith({ [name]: value })).toThrow(`${name} must`);
-  expect(() => readWith({ [name]: value })).not.toThrow(value);
+  expect(() => readServerConfig({ [name]: value })).toThrow(`${name} must`);
+  expect(() => readServerConfig({ [name]: value })).not.toThrow(value);
 });

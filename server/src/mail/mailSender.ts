@@ -18,7 +18,7 @@ const AUTHENTICATION_REQUIRED_REPLY = 530;
 
 /**
  * Returns whether SMTP permanently rejected the recipient or the message. Other 5xx replies, such
- * as those about credentials, are configuration faults that a later retry can outlast.
+ * as those about credentials, are configuration faults, so a later retry can succeed.
  */
 export function isPermanentRejection(error: unknown): boolean {
   const { responseCode = 0, command }: { responseCode?: number; command?: string } = Object(error);

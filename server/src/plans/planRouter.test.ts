@@ -143,7 +143,7 @@ describe('Start trip', () => {
     expect(data).toMatchObject({ status: 'active', eta: getTimeAtHour(8) });
   });
 
-  test('judges the ETA at occurredAt for a request that waited offline', async () => {
+  test('validates the ETA at occurredAt for a request that waited offline', async () => {
     server.clock.advanceTime(4.5 * HOUR_MS);
 
     const { data } = await postAction(plan, 'start', { occurredAt: getTimeAtHour(1) });

@@ -52,10 +52,10 @@ describe.each(['/tides/nearest', '/alerts'])('GET %s', (path) => {
 describe('tides', () => {
   const HARBOUR = { id: '1000001', name: 'Harbour', lat: 47.6, lng: -122.34, type: 'R' };
   const CREEK = { id: '1000002', name: 'Creek', lat: 47.7, lng: -122.34, type: 'S' };
-  const answerRequest = createCoopsHandler([CREEK, HARBOUR]);
+  const handleRequest = createCoopsHandler([CREEK, HARBOUR]);
   const getTides = (params = DOCK_POSITION) => http.get('/tides/nearest', { params });
 
-  beforeEach(() => providers.coops.setHandler(answerRequest));
+  beforeEach(() => providers.coops.setHandler(handleRequest));
 
   test("the nearest reference station has the provider's curve for three days", async () => {
     const { data } = await getTides();
@@ -87,7 +87,7 @@ describe('tides', () => {
 
   test('a reference station whose curve fails is interpolated', async () => {
     providers.coops.setHandler((request) =>
-      request.query.interval === '6' ? NO_PREDICTIONS_REPLY : answerRequest(request),
+      request.query.interval === '6' ? NO_PREDICTIONS_REPLY : handleRequest(request),
     );
     expect((await getTides()).data).toMatchObject({
       station: { name: 'Harbour' },
@@ -98,7 +98,7 @@ describe('tides', () => {
   describe('when the nearest station has no predictions', () => {
     beforeEach(() => {
       providers.coops.setHandler((request) =>
-        request.query.station === HARBOUR.id ? NO_PREDICTIONS_REPLY : answerRequest(request),
+        request.query.station === HARBOUR.id ? NO_PREDICTIONS_REPLY : handleRequest(request),
       );
     });
 
@@ -159,9 +159,9 @@ describe('alerts', () => {
   const getAlerts = (params = DOCK_POSITION) => http.get('/alerts', { params });
 
   function failSomeRequests(isFailing, features) {
-    const answerRequest = createNwsHandler(features);
+    const handleRequest = createNwsHandler(features);
     providers.nws.setHandler((request) =>
-      isFailing(request) ? replyWithOutage() : answerRequest(request),
+      isFailing(request) ? replyWithOutage() : handleRequest(request),
     );
   }
 

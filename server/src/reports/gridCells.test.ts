@@ -14,10 +14,10 @@ test("an area's cells include the cell of every position inside it", () => {
       positionArbitrary,
       createNumberArbitrary(0, 360),
       createNumberArbitrary(0, 49.99),
-      (centre, bearingDeg, distanceNm) => {
-        const position = getDestination(centre, bearingDeg, distanceNm);
+      (center, bearingDeg, distanceNm) => {
+        const position = getDestination(center, bearingDeg, distanceNm);
 
-        expect(listCellIds({ ...centre, radiusNm: distanceNm + 0.01 })).toContain(
+        expect(listCellIds({ ...center, radiusNm: distanceNm + 0.01 })).toContain(
           getCellId(position),
         );
       },

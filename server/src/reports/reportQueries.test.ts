@@ -19,9 +19,9 @@ beforeEach(async () => {
   user = await server.createUser();
 });
 
-async function listReportIds(centre, radius = 50) {
+async function listReportIds(center, radius = 50) {
   const { items } = await requireSuccess(
-    user.http.get('/reports', { params: { ...centre, radius } }),
+    user.http.get('/reports', { params: { ...center, radius } }),
   );
   return items.map(({ id }) => id);
 }
@@ -42,14 +42,14 @@ test.each([
   ['east of the antimeridian', { lat: 51.8, lon: -179.9 }],
   ['at 71°N', { lat: 71.3, lon: -156.8 }],
   ['near the pole', { lat: 89.7, lon: 10 }],
-])('lists exactly the reports within the radius %s', async (_region, centre) => {
+])('lists exactly the reports within the radius %s', async (_region, center) => {
   const expectedIds = [];
   for (const bearingDeg of [0, 45, 90, 180, 270]) {
-    expectedIds.push((await postReport(user, getDestination(centre, bearingDeg, 49.9))).id);
-    await postReport(user, getDestination(centre, bearingDeg, 50.1));
+    expectedIds.push((await postReport(user, getDestination(center, bearingDeg, 49.9))).id);
+    await postReport(user, getDestination(center, bearingDeg, 50.1));
   }
 
-  expect((await listReportIds(centre)).sort()).toEqual(expectedIds.sort());
+  expect((await listReportIds(center)).sort()).toEqual(expectedIds.sort());
 });
 
 test('lists the reports within a smaller radius, nearest first', async () => {

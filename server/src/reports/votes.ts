@@ -11,14 +11,14 @@ import { getCellId } from './gridCells';
 import { findReports, readVisibleReport } from './reportQueries';
 import { reports, reportVotes } from './tables';
 
-type VoteTally = Pick<PublicReport, 'confirms' | 'flags' | 'expiresAt'>;
+type DerivedFields = Pick<PublicReport, 'confirms' | 'flags' | 'expiresAt'>;
 
 /** Derives the counts, the expiry and the visibility of a locked report from its votes. */
 export async function recountVotes(
   { eventBus }: ServerContext,
   transaction: Transaction,
   report: PublicReport,
-): Promise<VoteTally> {
+): Promise<DerivedFields> {
   const { id } = report;
   function countVotes(kind: VoteKind): Promise<number> {
     return transaction.$count(
@@ -29,17 +29,17 @@ export async function recountVotes(
 
   const confirms = await countVotes('confirm');
   const flags = await countVotes('flag');
-  const tally = { confirms, flags, expiresAt: getExpiryTime({ ...report, confirms }) };
+  const derivedFields = { confirms, flags, expiresAt: getExpiryTime({ ...report, confirms }) };
   await transaction
     .update(reports)
-    .set({ ...tally, hidden: isHidden(tally) })
+    .set({ ...derivedFields, hidden: isHidden(derivedFields) })
     .where(eq(reports.id, id));
   await eventBus.publishOnCommit(transaction, {
     type: 'report_changed',
     id,
     cellId: getCellId(report),
   });
-  return tally;
+  return derivedFields;
 }
 
 export function castVote(

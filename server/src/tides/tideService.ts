@@ -15,7 +15,7 @@ import { ignoreProviderError, NoPredictionsError } from '../providers/ProviderEr
 import type { TideProvider } from './tideProvider';
 
 const CURVE_PAST_MS = 12 * HOUR_MS;
-/** The curve outlasts a provider outage, or a trip without signal, of more than two days. */
+/** The curve covers a provider outage, or a trip without signal, of more than two days. */
 const CURVE_FUTURE_MS = 3 * DAY_MS;
 /** Interpolation needs an extreme beyond each end of the curve, and they can be 17 h apart. */
 const EXTREMES_MARGIN_MS = 2 * DAY_MS;

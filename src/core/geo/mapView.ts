@@ -19,8 +19,8 @@ export interface ViewportSize {
 
 const MAX_MERCATOR_LAT = 85.051;
 const MAX_FITTED_ZOOM = 12.5;
-/** The share of the viewport's width and height that a fitted path may cover. */
-const FITTED_SHARE = 0.7;
+/** The fraction of the viewport's width and height that a fitted path may cover. */
+const FITTED_FRACTION = 0.7;
 
 /** Returns the Web Mercator y of `lat`, in the same unit as a longitude. */
 export function projectLatitude(lat: number): number {
@@ -37,7 +37,7 @@ export function fitView(path: readonly Position[], size: ViewportSize): MapView 
   const [west, south, east, north] = getBounds(path);
   const [bottom, top] = [projectLatitude(south), projectLatitude(north)];
   const dpPerDegree =
-    FITTED_SHARE * Math.min(size.width / (east - west), size.height / (top - bottom));
+    FITTED_FRACTION * Math.min(size.width / (east - west), size.height / (top - bottom));
   return {
     center: { lat: unprojectLatitude((bottom + top) / 2), lon: wrapLongitude((west + east) / 2) },
     zoom: Math.max(0, Math.min(MAX_FITTED_ZOOM, Math.log2((dpPerDegree * 360) / WORLD_WIDTH_DP))),

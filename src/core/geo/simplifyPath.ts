@@ -67,14 +67,16 @@ export function simplifyPath(
   const keptIndexes = new Set([first.index, last.index]);
   const segments = [measureSegment(vertices, first, last)];
   while (keptIndexes.size < maxPointCount) {
-    const worst = segments.reduce((max, next) => (next.deviationM > max.deviationM ? next : max));
-    if (worst.deviationM <= toleranceM) break;
-    keptIndexes.add(worst.farthest.index);
+    const segmentToSplit = segments.reduce((max, next) =>
+      next.deviationM > max.deviationM ? next : max,
+    );
+    if (segmentToSplit.deviationM <= toleranceM) break;
+    keptIndexes.add(segmentToSplit.farthest.index);
     segments.splice(
-      segments.indexOf(worst),
+      segments.indexOf(segmentToSplit),
       1,
-      measureSegment(vertices, worst.start, worst.farthest),
-      measureSegment(vertices, worst.farthest, worst.end),
+      measureSegment(vertices, segmentToSplit.start, segmentToSplit.farthest),
+      measureSegment(vertices, segmentToSplit.farthest, segmentToSplit.end),
     );
   }
   return path.filter((_, index) => keptIndexes.has(index));

@@ -15,8 +15,8 @@ export function getPinOpacity(
   now: number,
 ): number {
   const lifetimeMs = Date.parse(expiresAt) - Date.parse(createdAt);
-  const elapsedShare = Math.max(0, Math.min(1, (now - Date.parse(createdAt)) / lifetimeMs));
-  return Math.round((1 - elapsedShare * (1 - MIN_PIN_OPACITY)) * 100) / 100;
+  const elapsedFraction = Math.max(0, Math.min(1, (now - Date.parse(createdAt)) / lifetimeMs));
+  return Math.round((1 - elapsedFraction * (1 - MIN_PIN_OPACITY)) * 100) / 100;
 }
 
 function getScreenDistanceDp(from: Position, to: Position, zoom: number): number {

@@ -7,7 +7,7 @@ import type { PublicReport, ReportType } from './report';
 export const MAX_REPORTS_PER_HOUR = 20;
 export const MAX_REPORT_RADIUS_NM = 50;
 export const MAX_PIN_DISTANCE_NM = 25;
-export const MAX_REPORTER_FIX_AGE_MS = 60 * SECOND_MS;
+const MAX_REPORTER_FIX_AGE_MS = 60 * SECOND_MS;
 export const MAX_REPORTER_FIX_ACCURACY_M = 100;
 
 const MAX_LIFETIME_HOURS = 12;

@@ -3,8 +3,8 @@ import { simplifyPath } from '../geo/simplifyPath';
 import { RuleError } from '../validation/RuleError';
 import { MAX_ROUTE_POINT_COUNT, TOO_MANY_POINTS_MESSAGE, type RouteInput } from './route';
 
-export const DRAW_TOLERANCE_M = 20;
-export const MAX_DRAWN_POINT_COUNT = 500;
+const DRAW_TOLERANCE_M = 20;
+const MAX_DRAWN_POINT_COUNT = 500;
 
 export type RouteDraft = Pick<RouteInput, 'source' | 'points'>;
 

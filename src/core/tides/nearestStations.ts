@@ -2,7 +2,7 @@ import { EARTH_RADIUS_NM, getDistanceNm, toDegrees } from '../geo/distance';
 import type { Position } from '../geo/position';
 import type { NearestStation, TideStation } from './tide';
 
-export const MAX_STATION_DISTANCE_NM = 50;
+const MAX_STATION_DISTANCE_NM = 50;
 const MAX_LAT_DIFFERENCE_DEG = toDegrees(MAX_STATION_DISTANCE_NM / EARTH_RADIUS_NM);
 
 /** Returns the stations within `MAX_STATION_DISTANCE_NM` of `position`, nearest first. */

@@ -216,7 +216,7 @@ describe('submitting', () => {
     await expect(app.submitDebris()).rejects.toThrow('Could not save on this phone');
   });
 
-  test('a new own report outside the radius outlasts the next fetch', async () => {
+  test('a new own report outside the radius is kept after the next fetch', async () => {
     const app = await launchLiveApp({ radiusNm: 10 });
     await app.submitDebris(getDestination(BAY_POSITION, 270, 20));
     await app.waitForReports([{ isUnsent: false }]);
@@ -247,7 +247,7 @@ describe('changing', () => {
     await vote;
   });
 
-  test('the own vote outlasts the live event of another vote', async () => {
+  test('the own vote is kept after the live event of another vote', async () => {
     const report = await postOtherReport();
     const app = await launchLiveApp();
     await app.reports.changes.castVote(app.listReports()[0], 'confirm');

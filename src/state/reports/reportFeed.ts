@@ -6,7 +6,7 @@ import { combineSubscriptions, watchValue, type Unsubscribe } from '@data/subscr
 
 import type { UserContext } from '../contexts';
 
-/** Keeps the report cache in step with the server, for the area around the chart's focus. */
+/** Synchronizes the report cache with the server, for the area around the chart's focus. */
 export interface ReportFeed extends ReportCache {
   getArea(): Area | null;
   start(): Unsubscribe;

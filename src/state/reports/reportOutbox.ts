@@ -22,7 +22,7 @@ export interface SubmitResult {
   serverMessage: string | null;
 }
 
-/** The user's reports on their way through the upload queue. */
+/** Adds the user's reports to the upload queue, and removes discarded and expired ones. */
 export interface ReportOutbox {
   /** Rejects, and leaves nothing queued, when the report is invalid or is refused at once. */
   submitReport(input: ReportInput): Promise<SubmitResult>;

@@ -17,7 +17,7 @@ interface ChoiceTileProps {
   children: ReactNode;
 }
 
-/** A large target for a wet thumb. Its parent is a `TileGrid`. */
+/** A large touch target. Its parent is a `TileGrid`. */
 export function ChoiceTile({
   label,
   columnCount,

@@ -11,7 +11,7 @@ const SOURCE_ID = 'single-report';
 const LAYERS = [buildPinLayer(SOURCE_ID)];
 const PIN_DEFAULTS = { id: SOURCE_ID, waveFt: null, weather: null, isUnsent: false, opacity: 1 };
 
-export interface SinglePinProps {
+interface SinglePinProps {
   pin: (Pick<Pin, 'lat' | 'lon' | 'type' | 'mode'> & Partial<Pin>) | null;
   isStale?: boolean;
 }
