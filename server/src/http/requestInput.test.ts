@@ -98,6 +98,8 @@ const ROUTES = [
   ['GET /reports', { ...POSITION, radius: 10 }],
   ['POST /reports', REPORT_INPUT, resetRateLimits],
   ['POST /reports/:reportId/vote', { kind: 'confirm' }],
+  ['GET /tides/nearest', POSITION],
+  ['GET /alerts', POSITION],
 ].map(([route, validInput, resetState]) => ({ route, validInput, resetState }));
 
 function sendRequest(route, input) {

@@ -1,3 +1,6 @@
+import { positionArbitrary, PROPERTY_OPTIONS } from '@dev/testing/arbitraries';
+import { array, assert, integer, property } from 'fast-check';
+
 import { getDestination } from './distance';
 import { simplifyPath } from './simplifyPath';
 
@@ -44,4 +47,16 @@ test('keeps the largest deviation when it reaches maxPointCount', () => {
 test.each([0, 1, 2])('returns a path of %i points unchanged', (pointCount) => {
   const path = [START, END].slice(0, pointCount);
   expect(simplifyPath(path, 20, 500)).toEqual(path);
+});
+
+test('keeps both ends of any path within any maxPointCount', () => {
+  const pathArbitrary = array(positionArbitrary, { minLength: 2 });
+  assert(
+    property(pathArbitrary, integer({ min: 2, max: 20 }), (path, maxPointCount) => {
+      const simplifiedPath = simplifyPath(path, 20, maxPointCount);
+      expect(simplifiedPath.length).toBeLessThanOrEqual(maxPointCount);
+      expect([simplifiedPath[0], simplifiedPath.at(-1)]).toEqual([path[0], path.at(-1)]);
+    }),
+    PROPERTY_OPTIONS,
+  );
 });
