@@ -78,6 +78,12 @@ describe('the overdue e-mail', () => {
   });
 });
 
+test('the alert for a plan without grace says that the boat is now late', async () => {
+  await createTrip('active', { graceMin: 0 });
+
+  expect((await receiveAlert()).text).toContain('on the boat Petrel, is now late.');
+});
+
 test('the alert for a trip that never started gives both explanations and the steps', async () => {
   await createTrip('filed');
 

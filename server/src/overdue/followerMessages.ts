@@ -9,6 +9,7 @@ import {
   listRescueSteps,
   type Contact,
 } from '@core/plans/rescueGuide';
+import { MINUTE_MS } from '@core/time/time';
 
 export interface FollowerMessage {
   /** The notification's title and the e-mail's subject. */
@@ -55,10 +56,11 @@ function buildRescueDetails(plan: FiledPlan, now: number): string[] {
 
 export function buildOverdueMessage(plan: FiledPlan, now: number): FollowerMessage {
   const eta = formatZonedTime(plan.eta, plan.timeZone);
-  const delay = formatDuration(now - Date.parse(plan.eta));
+  const delayMs = now - Date.parse(plan.eta);
+  const delayText = delayMs < MINUTE_MS ? 'now late' : `${formatDuration(delayMs)} late`;
   return {
     title: `${plan.boat.name} is overdue`,
-    summary: `${getSentenceSubject(plan)}, on the boat ${plan.boat.name}, is ${delay} late. They were due back on ${eta}, and have not ended the trip.`,
+    summary: `${getSentenceSubject(plan)}, on the boat ${plan.boat.name}, is ${delayText}. They were due back on ${eta}, and have not ended the trip.`,
     details: [
       `They may only be delayed or out of signal. ${CALL_TO_ACTION}`,
       ...buildRescueDetails(plan, now),
