@@ -19,5 +19,5 @@ test.each([
 
   await trip.recordMinutes(2);
 
-  await waitUntil(() => expect(trail.getState().data.trail.recent).toHaveLength(2), 55_000);
+  await waitUntil(() => expect(trail.getState().data.trail.recent).toHaveLength(2));
 });

@@ -35,7 +35,7 @@ beforeAll(async () => {
       '--disable-sync',
     ],
   });
-}, 600_000);
+});
 
 afterAll(async () => {
   await browser?.close();
@@ -92,4 +92,4 @@ test('a follower watches a trip in the browser preview until it is overdue', asy
 
   harness.server.clock.advanceTime(6.5 * HOUR_MS);
   expect(await follower.readText(/^Overdue by/)).toMatch(/^Overdue by 2 h/);
-}, 600_000);
+});

@@ -93,4 +93,4 @@ test('after a 12-hour trip with random faults, the server has exactly what the p
     }),
     { seed: 20_270_109, numRuns: 12, endOnFailure: true },
   );
-}, 300_000);
+});
