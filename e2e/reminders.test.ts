@@ -89,6 +89,20 @@ describe('the skipper', () => {
     expect(listDisplayedTitles(trip.phone)).toEqual([]);
   });
 
+  test('is notified when Start trip is refused in the background, which stops sharing', async () => {
+    const trip = await harness.fileTrip();
+    await (await trip.phone.restoreUserServices()).ownPlans.refreshData();
+    trip.phone.setAirplaneMode(true);
+    await trip.performAction({ type: 'start', isSharing: true });
+    await trip.skipper.http.post(`/plans/${trip.plan.id}/cancel`);
+    trip.phone.device.setForeground(false);
+
+    trip.phone.setAirplaneMode(false);
+    await trip.recordMinutes(1);
+
+    expect(listDisplayedTitles(trip.phone)).toEqual(['Start trip did not go through']);
+  });
+
   test('has no reminders after End trip is acknowledged', async () => {
     const trip = await harness.startTrip();
     await harness.openApp(trip.phone);

@@ -57,7 +57,7 @@ export function prepareAction(
   return isTimed ? { ...action, occurredAt: toIsoTime(now) } : action;
 }
 
-export function getActionLabel(action: TripAction): string {
+function getActionLabel(action: TripAction): string {
   if (action.type === 'set_sharing') return action.isSharing ? 'Resume sharing' : 'Pause sharing';
   const labels = {
     start: 'Start trip',
@@ -66,6 +66,10 @@ export function getActionLabel(action: TripAction): string {
     cancel: 'Cancel plan',
   };
   return labels[action.type];
+}
+
+export function getRefusalTitle(action: TripAction): string {
+  return `${getActionLabel(action)} did not go through`;
 }
 
 export function formatActionLabels(actions: TripAction[]): string {

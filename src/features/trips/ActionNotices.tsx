@@ -3,7 +3,7 @@ import type { TripAction } from '@core/plans/planActions';
 import {
   describeUnsentConsequence,
   formatActionLabels,
-  getActionLabel,
+  getRefusalTitle,
   listUnsentActions,
 } from '@core/trips/unsentActions';
 import { Notice } from '@ui/components/Notice';
@@ -53,7 +53,7 @@ export function ActionNotices({ planId }: { planId?: string }): ReactNode {
             key={id}
             tone="warning"
             icon="cloud-alert-outline"
-            title={`${getActionLabel(action)} did not go through`}
+            title={getRefusalTitle(action)}
             message={refusalMessage}
             action={{
               label: 'Dismiss',

@@ -23,6 +23,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { UserContext } from '../contexts';
 import { resolveReadinessProblem } from './resolveReadinessProblem';
+import { subscribeToRefusals } from './subscribeToRefusals';
 
 const TASK_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -43,6 +44,7 @@ export function createTripServices(context: UserContext): TripServices {
   const { adapters, clock, ownPlans, queue, position, preferences, phoneSettings } = context;
   const recorder = createTripRecorder(context);
   const isReportOffered = createStore(() => false);
+  subscribeToRefusals(context);
 
   // Timers do not run in the background, so an unsent action also needs the task's callbacks.
   const task = createLocationTask(adapters, () => {
