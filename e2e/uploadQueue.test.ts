@@ -215,6 +215,17 @@ describe('accounts', () => {
     );
   });
 
+  test('a deletion whose response is lost clears the phone at the next request', async () => {
+    const { phone, skipper, services } = await harness.startTrip();
+    phone.network.setMode('lost_responses');
+    await expect(phone.services.session.deleteAccount()).rejects.toThrow('Could not reach');
+    phone.network.setMode('online');
+
+    await services.ownPlans.refreshData();
+
+    await waitUntil(() => expect([...phone.storage.values].join()).not.toContain(skipper.user.id));
+  });
+
   test('another account on the phone neither sees nor sends the queue', async () => {
     const trip = await harness.startTrip();
     trip.phone.setAirplaneMode(true);

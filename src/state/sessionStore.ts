@@ -52,9 +52,12 @@ export function createSessionStore(context: AppContext): SessionStore {
   let sessionController = new AbortController();
   /** True during sign-out and deletion, when a 401 is expected. */
   let isRevokingToken = false;
+  /** True once a deletion has been sent. A later 401 then means that it took effect. */
+  let isDeletionSent = false;
 
   async function openSession(user: User): Promise<void> {
     sessionController = new AbortController();
+    isDeletionSent = false;
     const { signal } = sessionController;
     const userContext = createUserContext(context, {
       user,
@@ -89,7 +92,14 @@ export function createSessionStore(context: AppContext): SessionStore {
     ]);
   }
 
+  async function clearDeletedAccount(): Promise<void> {
+    const user = storedUser.getState();
+    await closeSession('signed_out');
+    if (user) await deleteUserStorage(adapters.storage, user.id);
+  }
+
   async function expireSession(): Promise<void> {
+    if (isDeletionSent) return clearDeletedAccount();
     await closeSession('expired');
     await notifications.showNotification(SESSION_EXPIRED_NOTIFICATION);
   }
@@ -138,10 +148,9 @@ export function createSessionStore(context: AppContext): SessionStore {
       await closeSession('signed_out');
     },
     async deleteAccount() {
-      const user = storedUser.getState();
+      isDeletionSent = true;
       await revokeToken('/me');
-      await closeSession('signed_out');
-      if (user) await deleteUserStorage(adapters.storage, user.id);
+      await clearDeletedAccount();
     },
   };
 }

@@ -25,3 +25,7 @@ export function createUnreachableError(): ApiError {
 export function isPermanentRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && PERMANENT_REFUSAL_STATUSES.includes(error.status ?? 0);
 }
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}

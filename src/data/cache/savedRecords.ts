@@ -1,4 +1,4 @@
-import { ApiError } from '../api/ApiError';
+import { isNotFoundError } from '../api/ApiError';
 import type { ApiClient } from '../api/apiClient';
 import { logFailure } from '../tasks';
 import type { Collection, Identified } from './collection';
@@ -43,7 +43,7 @@ export function createSavedRecords<Item extends Identified, Input extends object
     },
     async deleteRecord(id) {
       await api.sendRequest({ method: 'DELETE', path: `${path}/${id}` }).catch((error) => {
-        if (!(error instanceof ApiError && error.status === 404)) throw error;
+        if (!isNotFoundError(error)) throw error;
       });
       await collection.removeItem(id).catch(logFailure);
     },

@@ -1,12 +1,7 @@
 import type { Report, VoteKind } from '@core/reports/report';
 
-import { ApiError } from '../api/ApiError';
+import { isNotFoundError } from '../api/ApiError';
 import type { ApiClient } from '../api/apiClient';
-
-/** Returns whether the server answered that the report has expired, or is hidden or deleted. */
-export function isReportGoneError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
-}
 
 export function requestVote(api: ApiClient, reportId: string, kind: VoteKind): Promise<Report> {
   return api.sendRequest<Report>({
@@ -22,6 +17,6 @@ export async function requestDeletion(api: ApiClient, reportId: string): Promise
   try {
     await api.sendRequest({ method: 'DELETE', path: `/reports/${reportId}` });
   } catch (error) {
-    if (!isReportGoneError(error)) throw error;
+    if (!isNotFoundError(error)) throw error;
   }
 }

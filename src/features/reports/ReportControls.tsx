@@ -4,7 +4,6 @@ import { MapButton } from '@ui/components/MapButton';
 import { Touchable } from '@ui/components/Touchable';
 import { useColors } from '@ui/theme';
 import { MAX_MAP_FONT_SCALE, radii, spacing } from '@ui/tokens';
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -24,8 +23,6 @@ export function ReportControls(): ReactNode {
   const isFiltered = useStore(useServices().reports.typeFilter, (types) => types.length > 0);
   const reportCount = useFilteredReports().length;
   const [isListOpen, setIsListOpen] = useState(false);
-  // A sheet covers every screen, so it is hidden while a report that it opened is shown.
-  const isFocused = useIsFocused();
 
   return (
     <View style={styles.row}>
@@ -54,8 +51,8 @@ export function ReportControls(): ReactNode {
           Report
         </Text>
       </Touchable>
-      {isFocused && isListOpen && <NearbyReportsSheet onDismiss={() => setIsListOpen(false)} />}
-      {isFocused && <OverlappingReportsSheet />}
+      {isListOpen && <NearbyReportsSheet onDismiss={() => setIsListOpen(false)} />}
+      <OverlappingReportsSheet />
     </View>
   );
 }

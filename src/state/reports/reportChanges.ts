@@ -2,9 +2,10 @@ import { applyVote, type PendingChange, type ReportSources } from '@core/reports
 import { mergeResponse } from '@core/reports/mergeReports';
 import type { Report, VoteKind } from '@core/reports/report';
 import { isHidden } from '@core/reports/reportRules';
+import { isNotFoundError } from '@data/api/ApiError';
 import type { ApiClient } from '@data/api/apiClient';
 import type { ReportCache } from '@data/reports/reportCache';
-import { isReportGoneError, requestDeletion, requestVote } from '@data/reports/reportRequests';
+import { requestDeletion, requestVote } from '@data/reports/reportRequests';
 import type { ReadonlyStore } from '@data/subscriptions';
 import { createStore } from 'zustand/vanilla';
 
@@ -29,7 +30,7 @@ export function createReportChanges(api: ApiClient, cache: ReportCache): ReportC
     try {
       await sendChange();
     } catch (error) {
-      if (isReportGoneError(error)) cache.removeReport(reportId);
+      if (isNotFoundError(error)) cache.removeReport(reportId);
       throw error;
     } finally {
       setState({ [reportId]: undefined });

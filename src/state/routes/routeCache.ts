@@ -1,5 +1,5 @@
 import type { Route, RouteInput, RouteSummary } from '@core/routes/route';
-import { ApiError } from '@data/api/ApiError';
+import { isNotFoundError } from '@data/api/ApiError';
 import { createCollection } from '@data/cache/collection';
 import { createResource, type Resource } from '@data/cache/resource';
 import { createSavedRecords, type SavedRecords } from '@data/cache/savedRecords';
@@ -37,7 +37,7 @@ export function createRouteCache({ api, cache, clock, ownPlans }: UserContext): 
         isValidResult: (result) => Array.isArray(result.points),
       });
     } catch (error) {
-      if (!(error instanceof ApiError && error.status === 404)) throw error;
+      if (!isNotFoundError(error)) throw error;
       await list.removeItem(id).catch(logFailure);
       return null;
     }
