@@ -85,6 +85,8 @@ async function checkNativeProjects(projectDirectory: string): Promise<void> {
 }
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'dueback-phone-'));
+// Metro's cache would otherwise keep API_URL, and a later build on this machine could reuse it.
+process.env.TMPDIR = temporaryDirectory;
 checkNativeProjects(path.join(temporaryDirectory, 'project'))
   .then(() => checkBundles(path.join(temporaryDirectory, 'export')))
   .finally(() => rmSync(temporaryDirectory, { recursive: true }))
