@@ -1,6 +1,6 @@
 import type { Boat, BoatInput } from '@core/boats/boat';
 import type { CrewMember, CrewMemberInput } from '@core/crew/crewMember';
-import type { Plan } from '@core/plans/plan';
+import { wasFiled, type Plan } from '@core/plans/plan';
 import type { PlanInput } from '@core/plans/planSchema';
 import { createCollection, type Identified } from '@data/cache/collection';
 import { createSavedRecords, type SavedRecords } from '@data/cache/savedRecords';
@@ -50,6 +50,12 @@ export function createPlanServices({
     await ownPlans.upsertItem(plan).catch(logFailure);
   }
 
+  /** Only a draft shows the saved records as they are now; a filed plan has its own copies. */
+  function refreshDrafts(): void {
+    const hasDraft = ownPlans.getState().data?.some((plan) => !wasFiled(plan));
+    if (hasDraft) void ownPlans.refreshData();
+  }
+
   const boats = createRecords<Boat, BoatInput>('boats');
   const crew = createRecords<CrewMember, CrewMemberInput>('crew');
   const planRecords = createSavedRecords<Plan, PlanInput>(api, '/plans', ownPlans);
@@ -76,9 +82,8 @@ export function createPlanServices({
       void crew.refreshData();
       return combineSubscriptions(
         syncPlanCollection(ownPlans, live),
-        // A draft shows the saved records as they are now.
-        boats.subscribe(ownPlans.refreshData),
-        crew.subscribe(ownPlans.refreshData),
+        boats.subscribe(refreshDrafts),
+        crew.subscribe(refreshDrafts),
       );
     },
   };
