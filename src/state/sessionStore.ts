@@ -5,6 +5,7 @@ import { createPersistentStore } from '@data/storage/persistentStore';
 import { checkStorageFormat, deleteUserStorage } from '@data/storage/storageLayout';
 import type { ReadonlyStore } from '@data/subscriptions';
 import { coalesceRuns, logFailure } from '@data/tasks';
+import { stopRegisteredTask } from '@data/trips/locationTask';
 import { createStore } from 'zustand/vanilla';
 
 import type { AppContext } from './contexts';
@@ -76,10 +77,6 @@ export function createSessionStore(context: AppContext): SessionStore {
     setState({ status: 'signed_in', userServices });
   }
 
-  async function stopLocationTask(): Promise<void> {
-    if (await location.isTaskRegistered()) await location.stopTask();
-  }
-
   async function closeSession(status: 'signed_out' | 'expired'): Promise<void> {
     const user = storedUser.getState();
     sessionController.abort();
@@ -87,7 +84,7 @@ export function createSessionStore(context: AppContext): SessionStore {
     await Promise.all([
       storedUser.updateState(() => null),
       user && createTokenStore(secretStorage, user.id).deleteToken(),
-      stopLocationTask(),
+      stopRegisteredTask(location),
       notifications.removeAllNotifications(),
     ]);
   }
@@ -127,7 +124,7 @@ export function createSessionStore(context: AppContext): SessionStore {
         throw error;
       }
       setState({ status: 'signed_out' });
-      await stopLocationTask();
+      await stopRegisteredTask(location);
     }),
     requestCode: (email) =>
       publicApi.sendRequest({ method: 'POST', path: '/auth/code', body: { email } }),

@@ -9,6 +9,11 @@ export const LOST_FIX_AGE_MS = 15 * MINUTE_MS;
 /** Phones that are limited to approximate location report this accuracy or worse. */
 export const APPROXIMATE_ACCURACY_M = 500;
 
+/** Returns whether the phone's own `fix` is recent enough to show as its position and speed. */
+export function isOwnFixCurrent(fix: Pick<FixInput, 'recordedAt'>, now: number): boolean {
+  return now - Date.parse(fix.recordedAt) <= MINUTE_MS;
+}
+
 export type FixFreshness = 'fresh' | 'stale' | 'lost';
 
 export function getFixFreshness(fix: Pick<FixInput, 'recordedAt'>, now: number): FixFreshness {

@@ -11,8 +11,8 @@ function formatAngle(angleDeg: number, hemisphere: string): string {
 }
 
 /** Formats degrees and decimal minutes, for example `37° 48.500' N, 122° 25.000' W`. */
-export function formatPosition({ lat, lon }: Position): string {
-  return `${formatAngle(lat, lat < 0 ? 'S' : 'N')}, ${formatAngle(lon, lon < 0 ? 'W' : 'E')}`;
+export function formatPosition({ lat, lon }: Position, separator = ', '): string {
+  return `${formatAngle(lat, lat < 0 ? 'S' : 'N')}${separator}${formatAngle(lon, lon < 0 ? 'W' : 'E')}`;
 }
 
 /** Formats a true bearing with three digits, for example `045°T`. */

@@ -1,7 +1,7 @@
 import { MAX_LIVE_AGE_MS } from '@core/trips/sharingStatus';
 import { createStore } from 'zustand/vanilla';
 
-import type { Adapters } from '../adapters';
+import type { Adapters, LocationAdapter } from '../adapters';
 import type { ReadonlyStore } from '../subscriptions';
 import { coalesceRuns } from '../tasks';
 
@@ -13,6 +13,10 @@ export interface LocationTask {
   /** Starts or stops the task to match `isNeeded`. Runs never overlap, and never reject. */
   syncTask(): Promise<void>;
   recordDelivery(): void;
+}
+
+export async function stopRegisteredTask(location: LocationAdapter): Promise<void> {
+  if (await location.isTaskRegistered()) await location.stopTask();
 }
 
 export function createLocationTask(
@@ -33,7 +37,7 @@ export function createLocationTask(
   }
 
   async function stopTask(nextStatus: LocationTaskStatus): Promise<void> {
-    if (await location.isTaskRegistered()) await location.stopTask();
+    await stopRegisteredTask(location);
     resetState(nextStatus);
   }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@core/time/time';
+import { isOwnFixCurrent } from '@core/fixes/fixDescription';
 import { useColors } from '@ui/theme';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -12,7 +12,7 @@ export function OwnPositionMarker(): ReactNode {
   const { chart } = useColors();
   const now = useNow();
   if (!fix) return null;
-  const isCurrent = now - Date.parse(fix.recordedAt) <= MINUTE_MS;
+  const isCurrent = isOwnFixCurrent(fix, now);
   return (
     <PositionMarker
       id="own-position"

@@ -24,7 +24,7 @@ export function LastPosition({ plan, now }: { plan: Plan; now: number }): ReactN
     <Section title="Last position">
       <View style={styles.positionRow}>
         <Text selectable variant="titleLarge" style={styles.position}>
-          {position.replace(', ', '\n')}
+          {formatPosition(fix, '\n')}
         </Text>
         <IconButton
           icon="content-copy"

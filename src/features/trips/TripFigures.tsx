@@ -1,7 +1,7 @@
+import { isOwnFixCurrent } from '@core/fixes/fixDescription';
 import { convertDistance, convertSpeed, type Quantity } from '@core/format/quantities';
 import { formatClockTime, formatDay } from '@core/format/times';
 import type { FiledPlan } from '@core/plans/plan';
-import { MINUTE_MS } from '@core/time/time';
 import { MutedText } from '@ui/components/MutedText';
 import { useColors } from '@ui/theme';
 import { MAX_MAP_FONT_SCALE } from '@ui/tokens';
@@ -45,7 +45,7 @@ export function TripFigures({ plan }: { plan: FiledPlan }): ReactNode {
   );
   const units = useUnits();
   const now = useNow();
-  const speedKn = fix && now - Date.parse(fix.recordedAt) <= MINUTE_MS ? fix.sogKn : null;
+  const speedKn = fix && isOwnFixCurrent(fix, now) ? fix.sogKn : null;
   const [time = '', dayPeriod = ''] = formatClockTime(plan.eta).split(' ');
   const divider = <View style={[styles.divider, { backgroundColor: useColors().divider }]} />;
 

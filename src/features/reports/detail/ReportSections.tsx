@@ -104,7 +104,7 @@ export function ReportFacts({ report }: SectionProps): ReactNode {
   return (
     <View style={styles.facts}>
       <MutedText>{describePositionSource(report, units)}</MutedText>
-      <DetailRow label="Position" value={formatPosition(report).replace(', ', '\n')} />
+      <DetailRow label="Position" value={formatPosition(report, '\n')} />
       <DetailRow label="Seen" value={formatDayAndTime(report.createdAt, now)} />
       <DetailRow label="Expires" value={formatDayAndTime(report.expiresAt, now)} />
     </View>
